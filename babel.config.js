@@ -1,0 +1,5 @@
+module.exports = (api) => ({
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  // Jest runs CommonJS, where import() needs a transform.
+  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+});
