@@ -1,0 +1,45 @@
+// A calendar date is the text YYYY-MM-DD and a clock time HH:mm, both on the device's own clock.
+
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export const isInstant = (value: unknown) =>
+  typeof value === 'string' && INSTANT.test(value) && !Number.isNaN(Date.parse(value));
+
+export const isCalendarDate = (value: unknown) =>
+  typeof value === 'string' &&
+  DATE.test(value) &&
+  (value.slice(8) <= '28' || calendarDateOf(localMoment(value)) === value);
+
+export const calendarDateOf = (moment: Date) =>
+  `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;
+
+export const clockTimeOf = (moment: Date) =>
+  `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
+
+/** Noon by default, which no daylight-saving change moves to another day. */
+export function localMoment(date: string, time = '12:00'): Date {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  return new Date(year, month - 1, day, hour, minute);
+}
+
+export const startOfDayMs = (date: string) => localMoment(date, '00:00').getTime();
+
+export const daysBetween = (earlier: string, later: string) =>
+  Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
+
+/** Months counted from year 0, so that they compare and add as plain numbers. */
+export const monthNumberOf = (moment: Date) => moment.getFullYear() * 12 + moment.getMonth();
+
+export const monthNumberOfDate = (date: string) =>
+  Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+
+export const dayOfMonthNumber = (month: number, day = 1) =>
+  new Date(Math.floor(month / 12), month % 12, day, 12);
+
+export const compareDates = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

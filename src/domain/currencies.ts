@@ -1,0 +1,21 @@
+/** Currencies with two decimals, since every amount is stored in hundredths. */
+export const CURRENCY_NAMES: Record<string, string> = {
+  USD: 'US dollar',
+  CAD: 'Canadian dollar',
+  EUR: 'Euro',
+  GBP: 'British pound',
+  AUD: 'Australian dollar',
+  NZD: 'New Zealand dollar',
+  BRL: 'Brazilian real',
+  CHF: 'Swiss franc',
+  DKK: 'Danish krone',
+  HKD: 'Hong Kong dollar',
+  INR: 'Indian rupee',
+  MXN: 'Mexican peso',
+  NOK: 'Norwegian krone',
+  PHP: 'Philippine peso',
+  PLN: 'Polish złoty',
+  SEK: 'Swedish krona',
+  SGD: 'Singapore dollar',
+  ZAR: 'South African rand',
+};

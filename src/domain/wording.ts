@@ -1,0 +1,41 @@
+import type { Expense, Game, GameStatus, PayMethod } from './records';
+import { sportOf } from './sports';
+
+export const STATUS_NAMES: Record<GameStatus, string> = {
+  scheduled: 'Scheduled',
+  completed: 'Completed',
+  postponed: 'Postponed',
+  suspended: 'Suspended',
+  canceled: 'Canceled',
+};
+
+export const METHOD_NAMES: Record<PayMethod, string> = {
+  cash: 'Cash',
+  check: 'Check',
+  bank_transfer: 'Bank transfer',
+  payment_app: 'Payment app',
+  payroll: 'Payroll',
+  other: 'Other',
+};
+
+export const EXPENSE_NAMES: Record<Expense['category'], string> = {
+  equipment: 'Equipment',
+  uniform: 'Uniform',
+  dues: 'Dues',
+  training: 'Training',
+  meals: 'Meals',
+  other: 'Other',
+};
+
+export function gameTitle(game: Pick<Game, 'sport' | 'homeTeam' | 'awayTeam' | 'assignmentLevel'>): string {
+  const teams = [game.homeTeam, game.awayTeam].filter(Boolean).join(' vs ');
+  return teams || game.assignmentLevel || `${sportOf(game.sport).name} game`;
+}
+
+export const counted = (count: number, one: string, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+/** What two spellings of one name have in common: case and spacing aside. */
+export const nameKey = (name: string) => name.trim().replace(/\s+/g, ' ').toLowerCase();
