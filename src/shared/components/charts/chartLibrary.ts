@@ -1,0 +1,3 @@
+import { onDemand } from '../../utils/onDemand';
+
+export const chartLibrary = onDemand(() => import('./giftedCharts'));

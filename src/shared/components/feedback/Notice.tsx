@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { TONES } from '../../styles/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const KINDS = {
+  info: { tone: 'muted', icon: 'information-circle-outline' },
+  warning: { tone: 'yellow', icon: 'warning-outline' },
+  error: { tone: 'red', icon: 'alert-circle-outline' },
+} as const;
+
+export function Notice({ kind = 'info', message }: { kind?: keyof typeof KINDS; message: string }) {
+  const { tone, icon } = KINDS[kind];
+  const urgent = kind !== 'info';
+  useAnnouncement(urgent ? message : undefined);
+  return (
+    <View className={`flex-row gap-2.5 rounded-xl p-3 ${TONES[tone].tint}`}>
+      <Icon name={icon} tone={tone} />
+      <Text role={urgent ? 'alert' : undefined} tone={tone} className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ClockFieldProps } from './ClockField';
+import { Field, INPUT_TEXT, inputBox } from './Field';
+
+export function ClockField({ mode, value, onChange, ...field }: ClockFieldProps) {
+  return (
+    <Field {...field}>
+      <input
+        type={mode}
+        aria-label={field.label}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        className={`${inputBox(field.error)} ${INPUT_TEXT}`}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { nameKey } from '@/domain/wording';
+import { EmptyLine } from '../feedback/EmptyLine';
+import { List } from '../layout/List';
+import { Sheet } from '../layout/Sheet';
+import { useSheet } from '../layout/useSheet';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { TextField } from './TextField';
+
+const SEARCH_FROM = 13;
+
+interface Props<Option> {
+  title: string;
+  options: readonly Option[];
+  keyOf: (option: Option) => string;
+  nameOf: (option: Option) => string;
+  /** Worked out only for the rows in view, and not searched. */
+  detailOf?: (option: Option) => string;
+  isChosen: (option: Option) => boolean;
+  onPick: (option: Option) => void;
+  /** Stays open for more picks. */
+  several?: boolean;
+  onClosed: () => void;
+}
+
+export function OptionSheet<Option>(props: Props<Option>) {
+  const { title, options, keyOf, nameOf, detailOf, isChosen, onPick, several } = props;
+  const sheet = useSheet(props.onClosed);
+  const [search, setSearch] = useState('');
+  const wanted = nameKey(search);
+  const searchBox = (
+    <TextField
+      unlabelled
+      kind="search"
+      label="Search"
+      placeholder="Search"
+      value={search}
+      onChange={setSearch}
+    />
+  );
+
+  return (
+    <Sheet
+      holdsList
+      control={sheet}
+      title={title}
+      icon="list-outline"
+      footer={several && <Button label="Done" onPress={sheet.close} />}
+    >
+      <List
+        items={wanted ? options.filter((option) => nameKey(nameOf(option)).includes(wanted)) : options}
+        keyOf={keyOf}
+        initialNumToRender={SEARCH_FROM}
+        header={options.length >= SEARCH_FROM ? searchBox : undefined}
+        empty={<EmptyLine text="Nothing matches." />}
+        renderRow={(option) => (
+          <ChoiceRow
+            title={nameOf(option)}
+            detail={detailOf?.(option)}
+            chosen={isChosen(option)}
+            onPress={() => {
+              onPick(option);
+              if (!several) sheet.close();
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { Platform, Pressable, View } from 'react-native';
+import { Icon } from '../ui/Icon';
+import { TitledLines, type Lines } from '../ui/TitledLines';
+import type { FieldProps } from './Field';
+
+interface Props extends Pick<FieldProps<boolean>, 'label' | 'value' | 'onChange'> {
+  details?: Lines;
+  disabled?: boolean;
+}
+
+export function Tick({ label, value, onChange, details = [], disabled }: Props) {
+  // react-native-web presses only buttons with the space bar.
+  const toggleOnSpace = (event: Pick<KeyboardEvent, 'key' | 'preventDefault'>) => {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    onChange(!value);
+  };
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={details.filter(Boolean).join('. ')}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      {...(Platform.OS === 'web' ? { onKeyDown: toggleOnSpace } : null)}
+      className="min-h-11 flex-row items-center gap-3 active:opacity-80"
+    >
+      <Icon
+        name={value ? 'checkbox' : disabled ? 'ban-outline' : 'square-outline'}
+        size={24}
+        tone={value ? 'lime' : 'muted'}
+      />
+      <View className="flex-1">
+        <TitledLines title={label} details={details} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+import * as v from 'valibot';
+
+interface Focusable {
+  focus(): void;
+}
+
+interface Binding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error: string | undefined;
+}
+
+export interface Form<Values, Output = unknown> {
+  values: Values;
+  changed: boolean;
+  /** A save was turned down, and a field is still wrong. */
+  blocked: boolean;
+  update(changes: Partial<Values>): void;
+  field<Key extends keyof Values>(key: Key): Binding<Values[Key]>;
+  textField<Key extends keyof Values>(
+    key: Key,
+  ): Binding<Values[Key]> & { inputRef: (input: Focusable | null) => void; onNext: () => void };
+  /** The stored form of the draft; or undefined, with the errors shown and the first one focused. */
+  validate(): Output | undefined;
+  /** Runs the save once: the second tap of a double tap does nothing. */
+  finish(save: () => void): void;
+  isFinished(): boolean;
+}
+
+/** A draft and its errors. Next moves through the text fields in the order of `initial`'s keys. */
+export function useForm<Values extends object, Output>(
+  initial: Values,
+  schema: v.GenericSchema<unknown, Output>,
+): Form<Values, Output> {
+  const [start] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [inputs] = useState(() => new Map<keyof Values, Focusable | null>());
+  const finished = useRef(false);
+
+  const keys = Object.keys(start) as (keyof Values)[];
+  const result = v.safeParse(schema, values);
+  const errorOf = (key: keyof Values) => result.issues?.find(({ path }) => path?.[0].key === key)?.message;
+  const focusFirst = (among: (keyof Values)[]) =>
+    among
+      .map((key) => inputs.get(key))
+      .find(Boolean)
+      ?.focus();
+
+  const field: Form<Values>['field'] = (key) => ({
+    value: values[key],
+    onChange: (value) => setValues((current) => ({ ...current, [key]: value })),
+    error: showsErrors ? errorOf(key) : undefined,
+  });
+
+  return {
+    values,
+    changed: JSON.stringify(values) !== JSON.stringify(start),
+    blocked: showsErrors && !result.success,
+    update: (changes) => setValues((current) => ({ ...current, ...changes })),
+    field,
+    textField: (key) => ({
+      ...field(key),
+      inputRef: (input) => void inputs.set(key, input),
+      onNext: () => focusFirst(keys.slice(keys.indexOf(key) + 1)),
+    }),
+    validate() {
+      if (result.success) return result.output;
+      setShowsErrors(true);
+      focusFirst(keys.filter(errorOf));
+      return undefined;
+    },
+    finish(save) {
+      if (finished.current) return;
+      finished.current = true;
+      save();
+    },
+    isFinished: () => finished.current,
+  };
+}

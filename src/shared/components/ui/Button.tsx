@@ -1,0 +1,47 @@
+import { ActivityIndicator, Pressable } from 'react-native';
+import { colors } from '../../styles/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  main: { surface: 'bg-lime', tone: 'page' },
+  quiet: { surface: 'bg-raised', tone: 'white' },
+  link: { surface: '', tone: 'lime' },
+  destructive: { surface: 'bg-alarm/10', tone: 'red' },
+  confirmLoss: { surface: 'bg-alarm', tone: 'page' },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Shares a row equally with its neighbours. */
+  grow?: boolean;
+}
+
+export function Button({ label, onPress, kind = 'main', icon, disabled, busy, grow }: ButtonProps) {
+  const { surface, tone } = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-2 py-1 ${surface} ${
+        grow ? 'flex-1' : ''
+      } ${disabled ? 'opacity-50' : 'active:opacity-80'}`}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[tone]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Text variant="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,9 @@
+import { getLocales } from 'expo-localization';
+
+const [locale] = getLocales();
+
+export const device = {
+  locale: locale.languageTag,
+  region: locale.regionCode,
+  groupingMark: locale.digitGroupingSeparator ?? ',',
+};
