@@ -1,0 +1,3 @@
+export { GameDetailScreen } from './components/GameDetailScreen';
+export { GameEditorScreen } from './components/GameEditorScreen';
+export { GamesScreen } from './components/GamesScreen';

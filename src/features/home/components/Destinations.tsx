@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Row } from '@/shared/components/ui/Row';
+
+const DESTINATIONS = [{ route: 'Settings', title: 'Settings', icon: 'settings-outline' }] as const;
+
+export function Destinations() {
+  const navigation = useNavigation();
+  return (
+    <View className="gap-2">
+      {DESTINATIONS.map(({ route, title, icon }) => (
+        <Row key={route} title={title} icon={icon} onPress={() => navigation.navigate(route)} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import type { Season } from '@/domain/season';
+import { AppMark } from '@/shared/components/ui/AppMark';
+import { Text } from '@/shared/components/ui/Text';
+import { formatSeasonRange } from '@/shared/utils/formatDate';
+import { useHasPro } from '@/state/entitlement';
+
+export function HubHeader({ season }: { season: Season }) {
+  const isPro = useHasPro();
+  return (
+    <View className="flex-row items-center gap-2.5 px-4 pb-1 pt-3">
+      <AppMark />
+      <View className="flex-1">
+        <Text role="heading" aria-level={1} variant="cardTitle">
+          Officiating
+        </Text>
+        <Text variant="caption" tone="lime">
+          {formatSeasonRange(season)}
+        </Text>
+      </View>
+      {isPro && (
+        <View className="rounded-full bg-lime px-3 py-1">
+          <Text variant="strong" tone="page">
+            Pro
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { HomeScreen } from './components/HomeScreen';
+export { NeedsAttentionScreen } from './components/NeedsAttention';

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { payerLabel, type Debtor } from '@/domain/payers';
+import { counted, dotted } from '@/domain/wording';
+import { Row } from '@/shared/components/ui/Row';
+import { useMoney } from '@/shared/hooks/useMoney';
+
+export function DebtorRow({ debtor: { name, owed, gameCount, daysWaiting } }: { debtor: Debtor }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  return (
+    <Row
+      testID="payer-row"
+      tone="yellow"
+      title={payerLabel(name)}
+      details={[dotted(counted(gameCount, 'game'), `${counted(daysWaiting, 'day')} since the oldest`)]}
+      figure={money(owed)}
+      onPress={() => navigation.navigate('Payer', { payer: name })}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import maxBy from 'lodash/maxBy';
+import type { Account } from '@/domain/accounts';
+import { dayOfMonthNumber } from '@/domain/calendar';
+import type { Season } from '@/domain/season';
+import { earnedByMonth } from '@/domain/totals';
+import { ChartCard } from '@/shared/components/charts/ChartCard';
+import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
+import { useMoney } from '@/shared/hooks/useMoney';
+import { colors } from '@/shared/styles/theme';
+import { formatMonth, formatMonthName } from '@/shared/utils/formatDate';
+
+const SECTIONS = 2;
+
+/** The smallest round step whose sections reach the value. */
+function axisStep(highest: number): number {
+  const needed = Math.max(1, highest / SECTIONS);
+  const magnitude = 10 ** Math.floor(Math.log10(needed));
+  return Math.ceil(needed / magnitude) * magnitude;
+}
+
+const shortNumber = (value: number) => (value < 1000 ? String(value) : `${value / 1000}k`);
+
+export function EarningsChart({ accounts, season }: { accounts: Account[]; season: Season }) {
+  const money = useMoney();
+  const months = earnedByMonth(accounts, season);
+  const best = maxBy(months, 'earned');
+  if (!best?.earned) return <EmptyLine text="Monthly earnings appear once a game with a fee is completed." />;
+  const step = axisStep(best.earned / 100);
+
+  return (
+    <ChartCard
+      title="Earned by month"
+      description={months.map(({ month, earned }) => `${formatMonth(month)}: ${money(earned)}`).join('; ')}
+      caption={`Best month: ${formatMonth(best.month)}, ${money(best.earned)}`}
+    >
+      {({ BarChart }, look) => (
+        <BarChart
+          {...look}
+          data={months.map(({ month, earned }) => ({
+            value: earned / 100,
+            label: formatMonthName(dayOfMonthNumber(month)).charAt(0),
+          }))}
+          barWidth={(look.width / 12) * 0.6}
+          spacing={(look.width / 12) * 0.4}
+          initialSpacing={4}
+          barBorderTopLeftRadius={4}
+          barBorderTopRightRadius={4}
+          frontColor={colors.lime}
+          noOfSections={SECTIONS}
+          maxValue={step * SECTIONS}
+          yAxisLabelTexts={[0, step, step * SECTIONS].map(shortNumber)}
+          disablePress
+        />
+      )}
+    </ChartCard>
+  );
+}

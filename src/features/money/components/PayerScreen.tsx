@@ -1,0 +1,28 @@
+import { payerLabel, unpaidGamesOf } from '@/domain/payers';
+import { Screen } from '@/shared/components/layout/Screen';
+import { Button } from '@/shared/components/ui/Button';
+import type { ScreenProps } from '@/shared/config/routes';
+import { useAccounts } from '@/state/accounts';
+import { UnpaidGames } from './UnpaidGames';
+
+export function PayerScreen({ navigation, route }: ScreenProps<'Payer'>) {
+  const { payer } = route.params;
+  const unpaid = unpaidGamesOf(useAccounts(), payer);
+  const record = (
+    <Button
+      grow
+      icon="cash-outline"
+      label="Record payment"
+      onPress={() => navigation.navigate('RecordPayment', { payer })}
+    />
+  );
+  return (
+    <Screen
+      title={payerLabel(payer)}
+      subtitle="Unpaid games, all seasons"
+      footer={unpaid.length > 0 ? record : undefined}
+    >
+      <UnpaidGames unpaid={unpaid} />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { MoneyScreen } from './components/MoneyScreen';
+export { OtherSeasonsScreen } from './components/OtherSeasonsScreen';
+export { PayerScreen } from './components/PayerScreen';

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { SUGGESTED_SETTINGS } from '@/domain/records';
+import { RestoreBackupButton } from '@/features/recovery';
+import { PreferenceFields, usePreferencesForm } from '@/features/settings';
+import { Frame, Scroll } from '@/shared/components/layout/Frame';
+import { AppMark } from '@/shared/components/ui/AppMark';
+import { Button } from '@/shared/components/ui/Button';
+import { Text } from '@/shared/components/ui/Text';
+import { saveSettings } from '@/state/actions/settings';
+
+export function OnboardingScreen() {
+  const form = usePreferencesForm(SUGGESTED_SETTINGS);
+
+  function start() {
+    const settings = form.validate();
+    if (settings) saveSettings(settings);
+  }
+
+  return (
+    <Frame footer={<Button grow label="Get started" onPress={start} />}>
+      <Scroll>
+        <View className="gap-2 py-3">
+          <AppMark />
+          <Text role="heading" aria-level={1} variant="pageTitle" className="mt-2">
+            Know who owes you what
+          </Text>
+          <Text tone="muted">Your games, fees and payments, kept on this device. No account needed.</Text>
+        </View>
+        <PreferenceFields form={form} />
+        <RestoreBackupButton kind="link" />
+      </Scroll>
+    </Frame>
+  );
+}

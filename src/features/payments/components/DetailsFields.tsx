@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { PaymentDetails } from '@/domain/changes/payments';
+import { PAY_METHODS } from '@/domain/records';
+import { METHOD_NAMES } from '@/domain/wording';
+import { ChipField } from '@/shared/components/forms/ChipField';
+import { ClockField } from '@/shared/components/forms/ClockField';
+import { FieldPair } from '@/shared/components/forms/Field';
+import { TextField } from '@/shared/components/forms/TextField';
+import type { Form } from '@/shared/components/forms/useForm';
+
+interface Props {
+  form: Pick<Form<PaymentDetails>, 'field' | 'textField'>;
+  /** The amount's field, which shares a line with the date. */
+  amount?: ReactNode;
+}
+
+export function DetailsFields({ form, amount }: Props) {
+  const date = <ClockField mode="date" label="Date" {...form.field('paidOn')} />;
+  return (
+    <>
+      {amount ? (
+        <FieldPair>
+          {amount}
+          {date}
+        </FieldPair>
+      ) : (
+        date
+      )}
+      <ChipField
+        label="Method"
+        options={PAY_METHODS}
+        nameOf={(method) => METHOD_NAMES[method]}
+        {...form.field('method')}
+      />
+      <TextField kind="sentence" label="Note" placeholder="Check number" {...form.textField('note')} />
+    </>
+  );
+}

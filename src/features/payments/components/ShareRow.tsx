@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { centsText } from '@/domain/numberText';
+import { dotted, gameTitle } from '@/domain/wording';
+import { TextField } from '@/shared/components/forms/TextField';
+import { Tick } from '@/shared/components/forms/Tick';
+import { Text } from '@/shared/components/ui/Text';
+import { useMoney } from '@/shared/hooks/useMoney';
+import { formatDay } from '@/shared/utils/formatDate';
+import type { CheckPlan } from '../utils/checkDraft';
+
+interface Props {
+  line: CheckPlan['lines'][number];
+  onToggle: () => void;
+  onTypeShare: (text: string) => void;
+}
+
+export function ShareRow({ line, onToggle, onTypeShare }: Props) {
+  const money = useMoney();
+  const { account, share, typed, error, balance, over } = line;
+  const title = gameTitle(account.game);
+  const outcome =
+    over > 0 ? `${money(over)} over` : balance > 0 ? `${money(balance)} stays owed` : 'Paid in full';
+  return (
+    <View testID="game-row" className="flex-row items-center gap-3 rounded-xl bg-card p-3">
+      <View className="flex-1">
+        <Tick
+          label={title}
+          details={[dotted(formatDay(account.startMs), `${money(account.balance)} owed`)]}
+          value={share !== undefined}
+          onChange={onToggle}
+        />
+        <Text variant="label" tone={over > 0 ? 'cyan' : balance > 0 ? 'yellow' : 'green'} className="ml-9">
+          {outcome}
+        </Text>
+      </View>
+      {share !== undefined && (
+        <View className="w-[30%]">
+          <TextField
+            unlabelled
+            kind="number"
+            label={`Share for ${title}`}
+            value={typed ?? centsText(share)}
+            error={error}
+            onChange={onTypeShare}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

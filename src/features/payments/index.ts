@@ -1,0 +1,6 @@
+export { CheckDetailScreen } from './components/CheckDetailScreen';
+export { GamePayments } from './components/GamePayments';
+export { PaymentSheet } from './components/PaymentSheet';
+export { PaymentsReceivedScreen } from './components/PaymentsReceivedScreen';
+export { RecordPaymentScreen } from './components/RecordPaymentScreen';
+export { paymentInFull } from './utils/paymentDraft';

@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { settle, sumOf, type Account } from '@/domain/accounts';
+import { optionalAmountInput, readOrNull } from '@/domain/inputs';
+import { amountDraft } from '@/domain/numberText';
+import { amountToCover, splitPayment, type Claim } from '@/domain/splitPayment';
+import { device } from '@/shared/config/device';
+import { amountSchema, paymentSchema } from './paymentDraft';
+
+const shareSchema = optionalAmountInput(device.groupingMark);
+
+export const checkSchema = v.object({
+  ...paymentSchema.entries,
+  /** Until the user types an amount, it follows the ticked games. */
+  amountTyped: v.boolean(),
+  unticked: v.array(v.string()),
+  typedShares: v.record(v.string(), v.optional(v.string())),
+});
+
+export type Choices = Pick<v.InferInput<typeof checkSchema>, 'unticked' | 'typedShares'>;
+
+function claimsOf(unpaid: Account[], { unticked, typedShares }: Choices): Claim[] {
+  return unpaid
+    .filter(({ game }) => !unticked.includes(game.id))
+    .map(({ game, balance }) => {
+      const typed = typedShares[game.id];
+      return {
+        gameId: game.id,
+        balance,
+        fixed: typed === undefined ? undefined : (readOrNull(shareSchema, typed) ?? 0),
+      };
+    });
+}
+
+export const coveringAmount = (unpaid: Account[], choices: Choices) =>
+  amountDraft(amountToCover(claimsOf(unpaid, choices)));
+
+/** What each game gets from the draft as it stands, and what the payer then still owes. */
+export function planCheck(unpaid: Account[], amountText: string, choices: Choices) {
+  const amount = readOrNull(amountSchema, amountText) ?? 0;
+  const { shares, unplaced } = splitPayment(amount, claimsOf(unpaid, choices));
+  const shareByGame = new Map(shares.map((share) => [share.gameId, share.amount]));
+  const lines = unpaid.map((account) => {
+    const share = shareByGame.get(account.game.id);
+    const typed = choices.typedShares[account.game.id];
+    const error = typed === undefined ? undefined : v.safeParse(shareSchema, typed).issues?.[0].message;
+    return { account, share, typed, error, ...settle(account.balance, share ?? 0) };
+  });
+  return {
+    amount,
+    shares,
+    unplaced,
+    lines,
+    balance: sumOf(lines, (line) => line.balance),
+    over: sumOf(lines, (line) => line.over),
+  };
+}
+
+export type CheckPlan = ReturnType<typeof planCheck>;

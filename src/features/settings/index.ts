@@ -1,0 +1,3 @@
+export { PreferenceFields } from './components/PreferenceFields';
+export { SettingsScreen } from './components/SettingsScreen';
+export { usePreferencesForm } from './hooks/usePreferencesForm';

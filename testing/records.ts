@@ -1,0 +1,106 @@
+// Small records for tests, with everything that a test does not name filled in.
+import { calendarDateOf, DAY_MS } from '@/domain/calendar';
+import { blankGame } from '@/domain/changes/games';
+import {
+  NO_RECORDS,
+  SUGGESTED_SETTINGS,
+  type CrewMember,
+  type Entitlement,
+  type Expense,
+  type Game,
+  type Payment,
+  type Records,
+  type Review,
+  type Trip,
+} from '@/domain/records';
+import { sportOf } from '@/domain/sports';
+
+let lastId = 0;
+const nextId = (kind: string) => `${kind}-${++lastId}`;
+const today = () => calendarDateOf(new Date());
+
+export const daysFromNow = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString();
+
+export const PRO: Entitlement = {
+  isPro: true,
+  plan: 'yearly',
+  expiresAt: daysFromNow(200),
+  lastVerifiedAt: null,
+  freeGamesUsed: 0,
+};
+export const AT_FREE_LIMIT: Entitlement = { ...NO_RECORDS.entitlement, freeGamesUsed: 5 };
+
+/** A scheduled $60 soccer game, today. */
+export const aGame = (changes: Partial<Game> = {}): Game => ({
+  ...blankGame(nextId('game'), 'soccer', daysFromNow(0), new Date()),
+  homeTeam: 'Jefferson',
+  awayTeam: 'Lincoln',
+  fee: 6000,
+  countsTowardFree: changes.status === 'completed',
+  ...changes,
+});
+
+export const aPayment = (game: Game, amount: number, changes: Partial<Payment> = {}): Payment => ({
+  id: nextId('payment'),
+  gameId: game.id,
+  amount,
+  paidOn: today(),
+  method: 'cash',
+  note: '',
+  batchId: null,
+  ...changes,
+});
+
+export const aTrip = (changes: Partial<Trip> = {}): Trip => ({
+  id: nextId('trip'),
+  gameId: null,
+  date: today(),
+  from: '',
+  to: '',
+  miles: 12.5,
+  roundTrip: true,
+  rateCents: 70,
+  ...changes,
+});
+
+export const anExpense = (changes: Partial<Expense> = {}): Expense => ({
+  id: nextId('expense'),
+  gameId: null,
+  date: today(),
+  category: 'meals',
+  amount: 1250,
+  note: '',
+  ...changes,
+});
+
+export const aReview = (game: Game, ratings = [4, 4, 4, 3, 3, 3], comment = ''): Review => ({
+  id: nextId('review'),
+  gameId: game.id,
+  sport: game.sport,
+  answers: sportOf(game.sport).questions.map(({ id, scope, text }, place) => ({
+    questionId: id,
+    scope,
+    text,
+    rating: ratings[place] ?? 3,
+    comment,
+  })),
+  overallNote: comment,
+  completedAt: game.startAt,
+});
+
+export const aCrewMember = (changes: Partial<CrewMember> = {}): CrewMember => ({
+  id: nextId('crew'),
+  name: 'Partner A',
+  phoneE164: null,
+  phoneText: '',
+  sports: [],
+  level: '',
+  notes: '',
+  ...changes,
+});
+
+export const recordsWith = (changes: Partial<Records> = {}): Records => ({
+  ...NO_RECORDS,
+  settings: { ...SUGGESTED_SETTINGS, defaultSports: ['soccer'] },
+  ...changes,
+});
