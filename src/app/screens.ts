@@ -1,11 +1,15 @@
+import { phoneLibrary } from '@/features/crew';
 import { chartLibrary } from '@/shared/components/charts/chartLibrary';
 
+export { CostsScreen, ExpenseEditorScreen, TripEditorScreen } from '@/features/costs';
+export { CrewDetailScreen, CrewEditorScreen, CrewScreen } from '@/features/crew';
 export { GameDetailScreen, GameEditorScreen, GamesScreen } from '@/features/games';
 export { MoneyScreen, OtherSeasonsScreen, PayerScreen } from '@/features/money';
 export { OnboardingScreen } from '@/features/onboarding';
 export { CheckDetailScreen, PaymentsReceivedScreen, RecordPaymentScreen } from '@/features/payments';
 export { RecoveryScreen } from '@/features/recovery';
+export { PerformanceScreen, ReviewDetailScreen, ReviewEditorScreen } from '@/features/reviews';
 export { SettingsScreen } from '@/features/settings';
 export { PaywallScreen, refreshEntitlement } from '@/features/subscription';
 
-export const heavyParts = () => [chartLibrary];
+export const heavyParts = () => [chartLibrary, phoneLibrary];

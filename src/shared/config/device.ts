@@ -5,5 +5,6 @@ const [locale] = getLocales();
 export const device = {
   locale: locale.languageTag,
   region: locale.regionCode,
+  decimalMark: locale.decimalSeparator ?? '.',
   groupingMark: locale.digitGroupingSeparator ?? ',',
 };

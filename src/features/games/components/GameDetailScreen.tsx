@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { dotted } from '@/domain/wording';
+import { GameMileage } from '@/features/costs';
 import { GamePayments } from '@/features/payments';
+import { GameReview } from '@/features/reviews';
 import { Scroll } from '@/shared/components/layout/Frame';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import { IconButton } from '@/shared/components/ui/IconButton';
-import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
 import { useAccount } from '@/state/accounts';
@@ -50,8 +51,9 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
           />
         </BalanceCard>
         <GamePayments payments={payments} />
-        <SectionHeading title="Details" />
         <GameFacts game={game} />
+        <GameMileage gameId={gameId} />
+        <GameReview game={game} />
         <DeleteGameButton account={account} />
       </Scroll>
       {changingStatus && (

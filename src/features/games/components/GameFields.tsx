@@ -3,6 +3,7 @@ import type { Game, SportCode } from '@/domain/records';
 import { positionOf, sportOf } from '@/domain/sports';
 import { editorStatuses } from '@/domain/status';
 import { STATUS_NAMES } from '@/domain/wording';
+import { CrewField } from '@/features/crew';
 import { ChipField } from '@/shared/components/forms/ChipField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { SportField } from '@/shared/components/forms/SportFields';
@@ -51,6 +52,7 @@ export function GameFields({ form, saved }: { form: Form<GameDraft>; saved: Game
         nameOf={(status) => STATUS_NAMES[status]}
         {...form.field('status')}
       />
+      <CrewField {...form.field('crewIds')} />
       <TextField kind="notes" label="Notes" {...form.textField('notes')} />
     </>
   );

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Row } from '@/shared/components/ui/Row';
 
-const DESTINATIONS = [{ route: 'Settings', title: 'Settings', icon: 'settings-outline' }] as const;
+const DESTINATIONS = [
+  { route: 'Costs', title: 'Mileage & Expenses', icon: 'car-outline' },
+  { route: 'Performance', title: 'Performance', icon: 'analytics-outline' },
+  { route: 'Crew', title: 'Crew', icon: 'people-outline' },
+  { route: 'Settings', title: 'Settings', icon: 'settings-outline' },
+] as const;
 
 export function Destinations() {
   const navigation = useNavigation();

@@ -4,6 +4,7 @@ import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { Notice } from '@/shared/components/feedback/Notice';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { TextField } from '@/shared/components/forms/TextField';
+import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
 import { useForm } from '@/shared/components/forms/useForm';
 import { List } from '@/shared/components/layout/List';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
@@ -29,7 +30,7 @@ function problemWith({ amount, shares, unplaced, lines }: CheckPlan, money: Mone
   return `The shares add up to ${money(amount - unplaced)}, not ${money(amount)}. Change a share or the amount.`;
 }
 
-export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPayment'>) {
+export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const { payer } = route.params;
   const money = useMoney();
   const unpaid = unpaidGamesOf(useAccounts(), payer);
@@ -40,6 +41,7 @@ export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPa
     ...ALL_TICKED,
   }));
   const form = useForm(opening, checkSchema);
+  const leaveAfter = useFinishAndLeave(form);
   const { amount, amountTyped, unticked, typedShares } = form.values;
   const plan = planCheck(unpaid, amount, { unticked, typedShares });
   const problem = problemWith(plan, money);
@@ -51,11 +53,7 @@ export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPa
 
   function save() {
     const details = form.validate();
-    if (!details || problem) return;
-    form.finish(() => {
-      saveCheck(newId(), plan.shares, details);
-      navigation.goBack();
-    });
+    if (details && !problem) leaveAfter(() => saveCheck(newId(), plan.shares, details));
   }
 
   const amountField = (

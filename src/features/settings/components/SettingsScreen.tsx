@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
 import { showToast } from '@/shared/components/feedback/toastStore';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { SelectField } from '@/shared/components/forms/SelectField';
+import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
 import { Scroll } from '@/shared/components/layout/Frame';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatMonthName, formatSeasonRange } from '@/shared/utils/formatDate';
@@ -22,14 +23,14 @@ const JANUARY_2000 = 2000 * 12;
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const saved = useSettings();
   const form = usePreferencesForm(saved);
+  const leaveAfter = useFinishAndLeave(form);
   const [relabeling, setRelabeling] = useState<Settings>();
   const season = seasonOfMonth(monthNumberOfDate(useToday()), form.values.seasonStartMonth);
 
   const apply = (settings: Settings) =>
-    form.finish(() => {
+    leaveAfter(() => {
       saveSettings(settings);
       showToast('Settings saved');
-      navigation.goBack();
     });
 
   function save() {

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Chip, ChipRow } from '../ui/Chip';
 import { Field, type FieldProps } from './Field';
 
@@ -16,16 +17,18 @@ export function ChipField<Value extends string | number>({
 }: Props<Value>) {
   return (
     <Field {...field}>
-      <ChipRow>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            label={nameOf(option)}
-            chosen={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </ChipRow>
+      <View role="group" aria-label={field.label}>
+        <ChipRow>
+          {options.map((option) => (
+            <Chip
+              key={option}
+              label={nameOf(option)}
+              chosen={option === value}
+              onPress={() => onChange(option)}
+            />
+          ))}
+        </ChipRow>
+      </View>
     </Field>
   );
 }

@@ -16,6 +16,8 @@ export interface Form<Values, Output = unknown> {
   changed: boolean;
   /** A save was turned down, and a field is still wrong. */
   blocked: boolean;
+  /** For a field inside a list, as in `answers.2.rating`. */
+  errorAt(path: string): string | undefined;
   update(changes: Partial<Values>): void;
   field<Key extends keyof Values>(key: Key): Binding<Values[Key]>;
   textField<Key extends keyof Values>(
@@ -41,7 +43,9 @@ export function useForm<Values extends object, Output>(
 
   const keys = Object.keys(start) as (keyof Values)[];
   const result = v.safeParse(schema, values);
-  const errorOf = (key: keyof Values) => result.issues?.find(({ path }) => path?.[0].key === key)?.message;
+  const errorOf = (path: PropertyKey) =>
+    result.issues?.find((issue) => v.getDotPath(issue) === path)?.message;
+  const errorAt = (path: PropertyKey) => (showsErrors ? errorOf(path) : undefined);
   const focusFirst = (among: (keyof Values)[]) =>
     among
       .map((key) => inputs.get(key))
@@ -51,7 +55,7 @@ export function useForm<Values extends object, Output>(
   const field: Form<Values>['field'] = (key) => ({
     value: values[key],
     onChange: (value) => setValues((current) => ({ ...current, [key]: value })),
-    error: showsErrors ? errorOf(key) : undefined,
+    error: errorAt(key),
   });
 
   return {
@@ -60,6 +64,7 @@ export function useForm<Values extends object, Output>(
     blocked: showsErrors && !result.success,
     update: (changes) => setValues((current) => ({ ...current, ...changes })),
     field,
+    errorAt,
     textField: (key) => ({
       ...field(key),
       inputRef: (input) => void inputs.set(key, input),

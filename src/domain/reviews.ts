@@ -1,0 +1,81 @@
+import groupBy from 'lodash/groupBy';
+import meanBy from 'lodash/meanBy';
+import type { Account } from './accounts';
+import { SPORT_CODES, type Answer, type Game, type Review, type ReviewScope } from './records';
+import { sportOf } from './sports';
+import { wasPlayed } from './status';
+
+const MOST_POINTS = 24;
+
+export interface ReviewedGame {
+  account: Account;
+  review: Review;
+}
+
+export const reviewOf = (reviews: Review[], gameId: string) =>
+  reviews.find((review) => review.gameId === gameId);
+
+/** A rating of 0 stands for not rated yet. */
+export const unratedAnswers = ({ sport }: Game): Answer[] =>
+  sportOf(sport).questions.map(({ id, scope, text }) => ({
+    questionId: id,
+    scope,
+    text,
+    rating: 0,
+    comment: '',
+  }));
+
+export function averageRating(reviews: Review[], scope?: ReviewScope): number {
+  const answers = reviews
+    .flatMap((review) => review.answers)
+    .filter((answer) => !scope || answer.scope === scope);
+  return meanBy(answers, 'rating');
+}
+
+export const ratingText = (average: number) => `${average.toFixed(1)} of 5`;
+
+/** Oldest first. A review waits out of sight while its game is back on the schedule. */
+export function reviewedGames(accounts: Account[], reviews: Review[]): ReviewedGame[] {
+  const byGame = new Map(reviews.map((review) => [review.gameId, review]));
+  const reviewed: ReviewedGame[] = [];
+  for (const account of accounts) {
+    const review = byGame.get(account.game.id);
+    if (review && wasPlayed(account.game.status)) reviewed.push({ account, review });
+  }
+  return reviewed;
+}
+
+export function averagesBySport(reviews: Review[]) {
+  const bySport = groupBy(reviews, 'sport');
+  return SPORT_CODES.flatMap((sport) => {
+    const ofSport = bySport[sport];
+    return ofSport
+      ? {
+          sport,
+          count: ofSport.length,
+          position: averageRating(ofSport, 'position'),
+          crew: averageRating(ofSport, 'crew'),
+        }
+      : [];
+  });
+}
+
+function groupsOverTime(reviewed: ReviewedGame[]) {
+  if (reviewed.length <= MOST_POINTS) return { per: 'game', groups: reviewed.map((one) => [one]) };
+  const inSpansOf = (months: number) =>
+    Object.values(groupBy(reviewed, ({ account }) => Math.floor(account.month / months)));
+  const monthly = inSpansOf(1);
+  return monthly.length <= MOST_POINTS
+    ? { per: 'month', groups: monthly }
+    : { per: 'quarter', groups: inSpansOf(3) };
+}
+
+/** By game, month or quarter: the finest that keeps the chart readable. */
+export function ratingTrend(reviewed: ReviewedGame[]) {
+  const { per, groups } = groupsOverTime(reviewed);
+  const points = groups.map((group) => ({
+    startMs: group[0]?.account.startMs ?? 0,
+    average: averageRating(group.map(({ review }) => review)),
+  }));
+  return { per, points };
+}

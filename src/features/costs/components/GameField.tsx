@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { byId } from '@/domain/changes/lists';
+import { gameTitle } from '@/domain/wording';
+import type { FieldProps } from '@/shared/components/forms/Field';
+import { OptionSheet } from '@/shared/components/forms/OptionSheet';
+import { PickerBox } from '@/shared/components/forms/PickerBox';
+import { formatDay } from '@/shared/utils/formatDate';
+import { useAccounts } from '@/state/accounts';
+import { useRecords } from '@/state/recordsStore';
+
+type Props = Omit<FieldProps<string | null>, 'label'>;
+
+const NO_GAME = 'No game';
+
+function GameSheet({ value, onChange, onClosed }: Props & { onClosed: () => void }) {
+  const newestFirst = [...useAccounts()].reverse();
+  return (
+    <OptionSheet
+      title="Game"
+      options={[null, ...newestFirst]}
+      keyOf={(account) => account?.game.id ?? ''}
+      nameOf={(account) => (account ? gameTitle(account.game) : NO_GAME)}
+      detailOf={(account) => (account ? formatDay(account.startMs) : '')}
+      isChosen={(account) => (account?.game.id ?? null) === value}
+      onPick={(account) => onChange(account?.game.id ?? null)}
+      onClosed={onClosed}
+    />
+  );
+}
+
+export function GameField(props: Props) {
+  const game = useRecords(({ games }) => byId(games, props.value));
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerBox label="Game" shown={game ? gameTitle(game) : NO_GAME} onPress={() => setOpen(true)} />
+      {open && <GameSheet {...props} onClosed={() => setOpen(false)} />}
+    </>
+  );
+}

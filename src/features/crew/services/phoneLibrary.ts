@@ -1,0 +1,3 @@
+import { onDemand } from '@/shared/utils/onDemand';
+
+export const phoneLibrary = onDemand(() => import('./phoneNumbers'));
