@@ -104,3 +104,15 @@ export const recordsWith = (changes: Partial<Records> = {}): Records => ({
   settings: { ...SUGGESTED_SETTINGS, defaultSports: ['soccer'] },
   ...changes,
 });
+
+/** The heaviest realistic ledger: every game with a payment, a trip and a long review. */
+export function wordyRecords(gameCount: number): Records {
+  const comment = 'Held the whistle well on the far side, déjà vu in the second half 🏁. '.repeat(2);
+  const games = Array.from({ length: gameCount }, () => aGame({ status: 'completed', notes: comment }));
+  return recordsWith({
+    games,
+    payments: games.map((game) => aPayment(game, 6000)),
+    mileage: games.map(({ id }) => aTrip({ gameId: id })),
+    reviews: games.map((game) => aReview(game, undefined, comment)),
+  });
+}

@@ -1,0 +1,130 @@
+import {
+  aCrewMember,
+  aGame,
+  anExpense,
+  aPayment,
+  aReview,
+  AT_FREE_LIMIT,
+  aTrip,
+  daysFromNow,
+  PRO,
+  recordsWith,
+} from '@testing/records';
+import { hasPro } from '../freeLimit';
+import { GAME_STATUSES } from '../records';
+import { sheetStatuses } from '../status';
+import { withoutCrewMember } from './crew';
+import { withGame, withoutGame } from './games';
+import { withPayment } from './payments';
+import { emptied, restoredFrom, undoneTo } from './wholeLedger';
+
+const now = new Date();
+const ALLOWED = {
+  scheduled: 'scheduled completed postponed suspended canceled',
+  postponed: 'scheduled postponed canceled',
+  suspended: 'scheduled completed suspended',
+  completed: 'scheduled completed',
+  canceled: 'scheduled canceled',
+};
+
+test.each(GAME_STATUSES.flatMap((from) => GAME_STATUSES.map((to) => [from, to])))(
+  '%s to %s follows the status table',
+  (from, status) => {
+    const game = aGame({ status: from });
+    const change = () =>
+      withGame(recordsWith({ games: [game] }), { ...game, status, startAt: daysFromNow(3) }, now);
+    if (ALLOWED[from].includes(status)) expect(change().games[0].status).toBe(status);
+    else expect(change).toThrow(/cannot be/);
+  },
+);
+
+test('the sheet does not reopen a completed game', () => expect(sheetStatuses('completed')).toEqual([]));
+
+test('a postponed game needs a new date', () => {
+  const game = aGame({ status: 'postponed' });
+  expect(() => withGame(recordsWith({ games: [game] }), { ...game, status: 'scheduled' }, now)).toThrow(
+    /new date/,
+  );
+});
+
+test('a sixth completion needs Pro, but a counted game and other edits never do', () => {
+  const [fresh, counted] = [aGame(), aGame({ countsTowardFree: true })];
+  const records = recordsWith({ games: [fresh, counted], entitlement: AT_FREE_LIMIT });
+  expect(() => withGame(records, { ...fresh, status: 'completed' }, now)).toThrow(/Pro/);
+  expect(() => withGame(records, aGame({ status: 'completed' }), now)).toThrow(/Pro/);
+  expect(withGame(records, { ...fresh, status: 'suspended' }, now).entitlement.freeGamesUsed).toBe(5);
+  expect(withGame(records, { ...counted, status: 'completed' }, now).entitlement.freeGamesUsed).toBe(5);
+  expect(
+    withGame(
+      { ...records, entitlement: { ...PRO, freeGamesUsed: 5 } },
+      { ...fresh, status: 'completed' },
+      now,
+    ).games[0].status,
+  ).toBe('completed');
+});
+
+test('the free count never falls, and no game uses two slots', () => {
+  const game = aGame();
+  const before = recordsWith({ games: [game] });
+  const completed = withGame(before, { ...game, status: 'completed' }, now);
+  const undone = undoneTo(completed, before);
+  expect(undone.games).toEqual([{ ...game, countsTowardFree: true }]);
+  const again = withGame(undone, { ...game, status: 'completed' }, now);
+  for (const records of [
+    again,
+    withoutGame(again, game.id),
+    emptied(again),
+    restoredFrom(again, recordsWith()),
+  ]) {
+    expect(records.entitlement.freeGamesUsed).toBe(1);
+  }
+});
+
+test('a restore counts the backup’s completed games and grants no Pro', () => {
+  const backup = recordsWith({ games: [aGame({ status: 'completed' })], entitlement: PRO });
+  expect(restoredFrom(recordsWith(), backup).entitlement).toMatchObject({ isPro: false, freeGamesUsed: 1 });
+});
+
+test('cached Pro is honored for 7 days past its expiry', () => {
+  expect([-6.9, -7.1].map((days) => hasPro({ ...PRO, expiresAt: daysFromNow(days) }, Date.now()))).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('a deleted game takes its payments, mileage and review, and leaves its expenses', () => {
+  const game = aGame({ status: 'completed' });
+  const expense = anExpense({ gameId: game.id });
+  const records = recordsWith({
+    games: [game],
+    payments: [aPayment(game, 100)],
+    mileage: [aTrip({ gameId: game.id })],
+    reviews: [aReview(game)],
+    expenses: [expense],
+  });
+  expect(withoutGame(records, game.id)).toEqual(recordsWith({ expenses: [{ ...expense, gameId: null }] }));
+});
+
+test('a deleted crew member leaves no id behind', () => {
+  const [gone, kept] = [aCrewMember(), aCrewMember()];
+  const records = withoutCrewMember(
+    recordsWith({ crew: [gone, kept], games: [aGame({ crewIds: [gone.id, kept.id] })] }),
+    gone.id,
+  );
+  expect([records.crew, records.games[0].crewIds]).toEqual([[kept], [kept.id]]);
+});
+
+test('editing one share changes its own amount and the whole check’s details', () => {
+  const games = [aGame(), aGame()];
+  const payments = games.map((game) => aPayment(game, 6000, { batchId: 'check' }));
+  const edited = withPayment(recordsWith({ games, payments }), {
+    ...payments[0],
+    amount: 100,
+    method: 'check',
+    note: '1042',
+  });
+  expect(edited.payments).toMatchObject([
+    { amount: 100, method: 'check', note: '1042' },
+    { amount: 6000, method: 'check', note: '1042' },
+  ]);
+});

@@ -1,0 +1,39 @@
+import { career } from '@testing/career';
+import { aGame, aReview } from '@testing/records';
+import { accountsOf } from './accounts';
+import { averagesBySport, ratingTrend, reviewedGames } from './reviews';
+
+test('position and crew are averaged apart, by the sport of the review', () => {
+  const reviews = [
+    aReview(aGame(), [5, 5, 5, 1, 2, 3]),
+    aReview(aGame(), [3, 3, 3, 4, 4, 4]),
+    aReview(aGame({ sport: 'baseball' })),
+  ];
+  expect(averagesBySport(reviews)).toEqual([
+    { sport: 'baseball', count: 1, position: 4, crew: 3 },
+    { sport: 'soccer', count: 2, position: 4, crew: 3 },
+  ]);
+});
+
+test('the review of a game back on the schedule is left out', () => {
+  const games = [aGame(), aGame({ status: 'suspended' })];
+  expect(
+    reviewedGames(
+      accountsOf(games, []),
+      games.map((game) => aReview(game)),
+    ).map(({ account }) => account.game),
+  ).toEqual([games[1]]);
+});
+
+test.each([
+  [50, 'game'],
+  [250, 'month'],
+  [2500, 'quarter'],
+])('the trend of %i games has one point per %s, oldest first', (count, per) => {
+  const { games, reviews } = career(count);
+  const trend = ratingTrend(reviewedGames(accountsOf(games, []), reviews));
+  const starts = trend.points.map(({ startMs }) => startMs);
+  expect(trend.per).toBe(per);
+  expect(starts.length).toBeLessThanOrEqual(42);
+  expect(starts).toEqual([...starts].sort((a, b) => a - b));
+});
