@@ -59,6 +59,8 @@ export async function tap(...names) {
   for (const name of names) await press(button(name));
 }
 
+export const tick = (name) => press(screen.getByRole('checkbox', { name }));
+
 export const openRow = (testID = 'game-row', place = 0) => press(screen.getAllByTestId(testID)[place]);
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);

@@ -1,0 +1,133 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { DAMAGES } from '@testing/damages';
+import { disk, File } from '@testing/jest/fileSystem';
+import {
+  button,
+  lastSharedText,
+  launch,
+  launchOn,
+  openRow,
+  putInPicker,
+  relaunch,
+  screen,
+  settle,
+  stored,
+  tap,
+  type,
+} from '@testing/phone';
+import { aGame, aPayment, PRO, recordsWith } from '@testing/records';
+import { DAY_MS } from '@/domain/calendar';
+import { keepSafetyCopy } from '@/state/persistence/session';
+import { useRecords } from '@/state/recordsStore';
+
+const game = aGame();
+const records = recordsWith({ games: [game], payments: [aPayment(game, 2500)], entitlement: PRO });
+const safetyCopies = () => [...disk.keys()].filter((uri) => uri.startsWith('document/'));
+
+async function eraseWith(label) {
+  await tap(label);
+  expect(button('Delete everything')).toBeDisabled();
+  type('Type DELETE to confirm', 'DELETE');
+  await tap('Delete everything');
+}
+
+test('a failed save keeps the change and shows a banner until the next change saves both', async () => {
+  await launch(records);
+  await openRow();
+  const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await tap('Add payment', 'Save payment');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
+  expect(stored()).toEqual(records);
+  setItem.mockRestore();
+  await tap('Change status', /The fee is earned/);
+  expect(screen.queryByText('Not saved')).toBeNull();
+  expect(stored()).toMatchObject({
+    games: [{ status: 'completed' }],
+    payments: [{ amount: 2500 }, { amount: 3500 }],
+  });
+});
+
+test('going to the background saves at once', async () => {
+  await launch(records);
+  await openRow();
+  await tap('Add payment');
+  fireEvent.press(button('Save payment'));
+  expect(stored().payments).toHaveLength(1);
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+  );
+  expect(stored().payments).toHaveLength(2);
+});
+
+test('damaged storage is left alone until the user starts over, which keeps Pro', async () => {
+  const damaged = DAMAGES['a wrong length'].apply(records);
+  await launchOn(damaged);
+  await tap('Try again', 'Save the raw data to a file');
+  expect(JSON.parse(await lastSharedText())).toEqual(damaged);
+  expect(AsyncStorage.entries).toEqual(damaged);
+  expect(safetyCopies()).toEqual([]);
+  await eraseWith('Start over');
+  expect(button('Get started')).toBeOnTheScreen();
+  expect(stored()).toEqual({ ...recordsWith({ entitlement: PRO }), settings: null });
+});
+
+test('when storage vanishes, the safety copy is offered and restores the records', async () => {
+  await launch(records);
+  AsyncStorage.entries = {};
+  await relaunch();
+  expect(screen.getByTestId('recovery')).toHaveTextContent(/were not found/);
+  expect(AsyncStorage.entries).toEqual({});
+  await tap(/Restore the safety copy of/, 'Restore');
+  expect(screen.getByTestId('home-outstanding')).toHaveTextContent('$35.00');
+  expect(stored()).toMatchObject({ games: records.games, payments: records.payments });
+});
+
+test('the safety copy is replaced once a day, and a failed write leaves the old one', async () => {
+  await launch(records);
+  const [first] = safetyCopies();
+  const write = jest.spyOn(File.prototype, 'write');
+  keepSafetyCopy();
+  expect(write).not.toHaveBeenCalled();
+
+  jest.setSystemTime(Date.now() + 2 * DAY_MS);
+  write.mockImplementationOnce(() => {
+    throw new Error('Disk full');
+  });
+  keepSafetyCopy();
+  expect(safetyCopies()).toEqual([first]);
+  keepSafetyCopy();
+  expect(safetyCopies()).toHaveLength(1);
+  expect(safetyCopies()).not.toContain(first);
+});
+
+test('backup, Delete all data and restore give equal records; a cut file changes nothing', async () => {
+  await launch(records);
+  await tap('Settings', 'Save a backup');
+  const backup = await lastSharedText();
+  await eraseWith('Delete all data');
+  expect([...disk.keys()]).toEqual([]);
+  await relaunch();
+
+  putInPicker(backup.slice(0, 200));
+  await tap('Restore a backup');
+  expect(screen.getByText(/cut short/)).toBeOnTheScreen();
+  putInPicker(backup);
+  await tap('Restore a backup');
+  expect(screen.getByText(/holds 1 game, 1 payment/)).toBeOnTheScreen();
+  await tap('Restore');
+  expect(stored()).toEqual(records);
+});
+
+test('a screen that throws offers a restart', async () => {
+  await launch(records);
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  act(() => useRecords.setState({ games: [{ ...game, sport: 'unknown' }] }));
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  act(() => useRecords.setState(records));
+  await settle();
+  await tap('Restart');
+  expect(screen.getByTestId('home-outstanding')).toHaveTextContent('$35.00');
+});
