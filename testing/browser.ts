@@ -1,11 +1,12 @@
 // Shared by the browser tests, the benchmark and the screenshots.
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 import sirv from 'sirv';
 import type { Records } from '@/domain/records';
-import { storedEntries, type Entries } from './storedFormat';
+import { recordsIn, storedEntries, type Entries } from './storedFormat';
 
 export async function serveBuild(folder = 'dist') {
   const server = createServer(sirv(folder, { etag: true })).listen(0, '127.0.0.1');
@@ -43,4 +44,22 @@ export const words = (page: Page, text: string | RegExp) => page.getByText(text)
 
 export async function tap(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).last().click();
+}
+
+export const storageOf = (page: Page): Promise<Entries> => page.evaluate(() => ({ ...localStorage }));
+
+export const storedIn = async (page: Page) => recordsIn(await storageOf(page));
+
+export async function downloadedBy(page: Page, name: string | RegExp) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return readFile(await download.path(), 'utf8');
+}
+
+export async function chooseFile(page: Page, name: string, content: string | Buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await chooser.setFiles({
+    name: 'picked',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }

@@ -154,7 +154,7 @@ test('acceptance 11: deleting a game takes its payment, mileage and review, and 
   await tap('Games');
   await openRow();
   await tap('Delete game');
-  expect(screen.getByText(/1 payment of \$25.00 in all; 25 miles; your review/)).toBeOnTheScreen();
+  expect(screen.getByText(/\$25.00 in 1 payment, 25 miles, your review/)).toBeOnTheScreen();
   await tap('Delete', 'Back');
   expect(stored()).toMatchObject({
     games: [],

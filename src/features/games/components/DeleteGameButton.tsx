@@ -14,7 +14,7 @@ export function DeleteGameButton({ account: { game, payments, paid } }: { accoun
   const reviewed = useRecords(({ reviews }) => reviews.some(({ gameId }) => gameId === game.id));
   const lost = [
     game.fee > 0 && `its ${money(game.fee)} fee`,
-    payments.length > 0 && `${counted(payments.length, 'payment')} of ${money(paid)} in all`,
+    payments.length > 0 && `${money(paid)} in ${counted(payments.length, 'payment')}`,
     trips.length > 0 && counted(milesDriven(trips), 'mile'),
     reviewed && 'your review',
   ].filter(Boolean);
@@ -22,7 +22,7 @@ export function DeleteGameButton({ account: { game, payments, paid } }: { accoun
   return (
     <DeleteButton
       what="game"
-      consequence={`${lost.length > 0 ? `With it go: ${lost.join('; ')}.` : 'It has no payments, mileage or review.'} Expenses are kept.`}
+      consequence={`${lost.length > 0 ? `You will lose ${lost.join(', ')}.` : 'It has no payments, mileage or review.'} Expenses are kept.`}
       onDelete={() => {
         navigation.goBack();
         deleteGame(game.id);

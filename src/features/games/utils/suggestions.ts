@@ -1,7 +1,7 @@
 import type { Game } from '@/domain/records';
 import { nameKey } from '@/domain/wording';
 
-/** Each distinct entry once, latest game first. */
+/** Each distinct entry once, the most recently added first. */
 export function earlierEntries(games: Game[], field: 'payer' | 'location'): string[] {
   const spellings = new Set(games.map((game) => game[field]).reverse());
   const byKey = new Map<string, string>();

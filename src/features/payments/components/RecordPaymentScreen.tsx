@@ -61,6 +61,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
       kind="number"
       label="Amount"
       {...form.textField('amount')}
+      error={plan.amountError ?? form.errorAt('amount')}
       onChange={(text) => form.update({ amount: text, amountTyped: true })}
     />
   );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { centsText } from '@/domain/numberText';
 import { dotted, gameTitle } from '@/domain/wording';
 import { TextField } from '@/shared/components/forms/TextField';
@@ -16,13 +16,17 @@ interface Props {
 
 export function ShareRow({ line, onToggle, onTypeShare }: Props) {
   const money = useMoney();
+  const { fontScale } = useWindowDimensions();
   const { account, share, typed, error, balance, over } = line;
   const title = gameTitle(account.game);
   const outcome =
     over > 0 ? `${money(over)} over` : balance > 0 ? `${money(balance)} stays owed` : 'Paid in full';
   return (
-    <View testID="game-row" className="flex-row items-center gap-3 rounded-xl bg-card p-3">
-      <View className="flex-1">
+    <View
+      testID="game-row"
+      className="flex-row flex-wrap items-center justify-end gap-3 rounded-xl bg-card p-3"
+    >
+      <View className="grow" style={{ flexBasis: 136 * fontScale }}>
         <Tick
           label={title}
           details={[dotted(formatDay(account.startMs), `${money(account.balance)} owed`)]}
@@ -34,7 +38,7 @@ export function ShareRow({ line, onToggle, onTypeShare }: Props) {
         </Text>
       </View>
       {share !== undefined && (
-        <View className="w-[30%]">
+        <View style={{ width: 112 * fontScale }}>
           <TextField
             unlabelled
             kind="number"

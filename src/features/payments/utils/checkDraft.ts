@@ -8,6 +8,8 @@ import { amountSchema, paymentSchema } from './paymentDraft';
 
 const shareSchema = optionalAmountInput(device.groupingMark);
 
+const problemIn = (typed = '') => v.safeParse(shareSchema, typed).issues?.[0].message;
+
 export const checkSchema = v.object({
   ...paymentSchema.entries,
   /** Until the user types an amount, it follows the ticked games. */
@@ -42,11 +44,12 @@ export function planCheck(unpaid: Account[], amountText: string, choices: Choice
   const lines = unpaid.map((account) => {
     const share = shareByGame.get(account.game.id);
     const typed = choices.typedShares[account.game.id];
-    const error = typed === undefined ? undefined : v.safeParse(shareSchema, typed).issues?.[0].message;
+    const error = problemIn(typed);
     return { account, share, typed, error, ...settle(account.balance, share ?? 0) };
   });
   return {
     amount,
+    amountError: problemIn(amountText),
     shares,
     unplaced,
     lines,

@@ -24,6 +24,7 @@ export function RatingChart({ reviewed }: { reviewed: ReviewedGame[] }) {
           spacing={(look.width - 2 * SIDE_ROOM) / Math.max(1, points.length - 1)}
           maxValue={5}
           noOfSections={5}
+          yAxisLabelTexts={['0', '1', '2', '3', '4', '5']}
           color={colors.lime}
           dataPointsColor={colors.lime}
           dataPointsRadius={3}

@@ -24,9 +24,14 @@ export function Frame({ header, footer, testID, children }: Props) {
   );
 }
 
+/** Focusable, so that a page of plain text scrolls by keyboard too. */
 export function Scroll({ children }: { children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4 pb-[90px]">
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-4 p-4 pb-[90px]"
+    >
       {children}
     </ScrollView>
   );

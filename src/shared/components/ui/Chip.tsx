@@ -20,7 +20,7 @@ export function Chip({ label, chosen, onPress, icon }: Props) {
       {...chosenState(chosen)}
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-3.5 active:opacity-80 ${
-        chosen ? 'border-lime bg-lime' : 'border-raised bg-card'
+        chosen ? 'border-lime bg-lime' : 'border-edge/40 bg-card'
       }`}
     >
       {icon}

@@ -1,0 +1,157 @@
+import { expect, test } from '@playwright/test';
+import { button, field, marked, openApp, storedIn, tap, words } from '@testing/browser';
+import { career } from '@testing/career';
+import { aGame, aPayment, daysFromNow, PRO, recordsWith } from '@testing/records';
+
+const nineGames = () =>
+  Array.from({ length: 9 }, (_, place) =>
+    aGame({
+      status: 'completed',
+      payer: place % 2 ? 'metro ' : 'Metro',
+      homeTeam: `Team ${place + 1}`,
+      startAt: daysFromNow((place - 9) / 1e5),
+    }),
+  );
+
+async function countTaps(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerup', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
+async function openCheckForm(page) {
+  await tap(page, 'Money');
+  await marked(page, 'payer-row').click();
+  await tap(page, 'Record payment');
+}
+
+test('who owes what is 1 tap from Home, across all seasons', async ({ page }) => {
+  const old = aGame({ status: 'completed', startAt: daysFromNow(-400), fee: 4500 });
+  await openApp(page, recordsWith({ games: [old, ...nineGames()] }));
+  const taps = await countTaps(page);
+  await tap(page, 'Money');
+  await expect(marked(page, 'payer-row')).toHaveText([
+    /Metro9 games.*\$540.00/,
+    /No payer set1 game · 400 days.*\$45.00/,
+  ]);
+  await expect(marked(page, 'payer-row').first()).toBeInViewport();
+  expect(await taps()).toBe(1);
+  await tap(page, /^Owed from other seasons/);
+  await expect(marked(page, 'game-row')).toHaveText([/\$45.00 owed/]);
+});
+
+test('completing today’s game and taking the fee is 3 taps, and Undo is 1', async ({ page }) => {
+  await openApp(page, recordsWith({ games: [aGame()] }));
+  const taps = await countTaps(page);
+  await marked(page, 'game-row').click();
+  await tap(page, 'Complete and get paid', 'Save payment');
+  await expect
+    .poll(() => storedIn(page))
+    .toMatchObject({ games: [{ status: 'completed' }], payments: [{ amount: 6000 }] });
+  expect(await taps()).toBe(3);
+  await tap(page, 'Undo');
+  await expect
+    .poll(() => storedIn(page))
+    .toMatchObject({ games: [{ status: 'scheduled' }], payments: [], entitlement: { freeGamesUsed: 1 } });
+  expect(await taps()).toBe(4);
+});
+
+test('one check for all of a payer’s games is 4 taps', async ({ page }) => {
+  await openApp(page, recordsWith({ games: nineGames() }));
+  const taps = await countTaps(page);
+  await openCheckForm(page);
+  await tap(page, 'Save payment');
+  await expect(words(page, 'Paid up')).toBeVisible();
+  expect(await taps()).toBe(4);
+});
+
+test('another game at the same place is 2 taps', async ({ page }) => {
+  await openApp(page, recordsWith({ games: [aGame({ location: 'Field 3' })] }));
+  await marked(page, 'game-row').click();
+  const taps = await countTaps(page);
+  await tap(page, 'Add another', 'Save');
+  await expect.poll(() => storedIn(page)).toMatchObject({ games: [{}, { location: 'Field 3', fee: 6000 }] });
+  expect(await taps()).toBe(2);
+  await tap(page, 'Back');
+  await expect(marked(page, 'home-earned')).toBeVisible();
+});
+
+test('a $500 check for nine $60 games leaves $40, and deleting it restores $540', async ({ page }) => {
+  await openApp(page, recordsWith({ games: nineGames() }));
+  await openCheckForm(page);
+  await field(page, 'Amount').fill('500');
+  await expect(marked(page, 'remaining-balance')).toHaveText('$40.00');
+  await tap(page, 'Check', 'Save payment');
+  await expect(marked(page, 'game-row')).toHaveText([/Team 9.*\$40.00 owed/]);
+
+  await tap(page, 'Back', 'Payments received', /^Check · Metro.*9 games/, 'Edit');
+  await field(page, 'Note').fill('1042');
+  await tap(page, 'Save payment');
+  await expect
+    .poll(async () => (await storedIn(page)).payments.map(({ note }) => note))
+    .toEqual(Array(9).fill('1042'));
+  await tap(page, 'Delete check', 'Back');
+  await expect(marked(page, 'money-outstanding')).toHaveText('$540.00');
+  await tap(page, 'Undo');
+  await expect(marked(page, 'money-outstanding')).toHaveText('$40.00');
+});
+
+test('games can be unticked and shares edited, but must add up to the amount', async ({ page }) => {
+  await openApp(page, recordsWith({ games: nineGames().slice(0, 3) }));
+  await openCheckForm(page);
+  await field(page, 'Team 1 vs Lincoln').uncheck();
+  await expect(field(page, 'Amount')).toHaveValue('120.00');
+  await field(page, 'Amount').fill('100');
+  await field(page, 'Share for Team 2 vs Lincoln').fill('30');
+  await expect(field(page, 'Share for Team 3 vs Lincoln')).toHaveValue('70.00');
+  await expect(words(page, 'overpays by $10.00')).toBeVisible();
+
+  await field(page, 'Share for Team 3 vs Lincoln').fill('60');
+  await tap(page, 'Save payment');
+  await expect(words(page, 'The shares add up to $90.00, not $100.00')).toBeVisible();
+  await field(page, 'Amount').fill('90');
+  await tap(page, 'Save payment');
+  await expect.poll(() => storedIn(page)).toMatchObject({ payments: [{ amount: 3000 }, { amount: 6000 }] });
+});
+
+test('Needs attention says what is missing, and a new fee updates every balance', async ({ page }) => {
+  const games = [aGame({ startAt: daysFromNow(-3) }), aGame({ status: 'completed', fee: 0, payer: 'Metro' })];
+  await openApp(page, recordsWith({ games }));
+  await expect(marked(page, 'game-row')).toHaveText([/Needs a fee/, /Needs a status/]);
+  await tap(page, /Needs a fee/, 'Set the fee');
+  await field(page, 'Fee').fill('75');
+  await tap(page, 'Save');
+  await expect(marked(page, 'game-balance')).toHaveText('$75.00');
+  await tap(page, 'Back');
+  await expect(marked(page, 'home-outstanding')).toHaveText('$75.00');
+  await expect(marked(page, 'game-row')).toHaveCount(1);
+
+  await tap(page, 'Add game', 'Metro');
+  await expect(field(page, 'Paid by')).toHaveValue('Metro');
+});
+
+test('Money says why earned minus paid is not what is outstanding', async ({ page }) => {
+  const games = nineGames().slice(0, 2);
+  await openApp(page, recordsWith({ games, payments: [aPayment(games[0], 8000)] }));
+  await tap(page, 'Money');
+  await expect(marked(page, 'money-outstanding')).toHaveText('$60.00');
+  await expect(words(page, '+ Overpaid').locator('..')).toContainText('$20.00');
+});
+
+test('Games opens near today among 2,500, and search finds an old game', async ({ page }) => {
+  const records = career(2500);
+  const ahead = Array.from({ length: 80 }, (_, day) => aGame({ startAt: daysFromNow(30 + day) }));
+  const games = [
+    ...records.games,
+    ...ahead,
+    aGame({ homeTeam: 'Today’s hosts' }),
+    aGame({ location: 'Old Quarry', startAt: daysFromNow(-3000) }),
+  ];
+  await openApp(page, { ...records, games, entitlement: PRO });
+  await tap(page, 'Games');
+  await expect(button(page, /Today’s hosts/)).toBeInViewport();
+  await field(page, 'Search games').fill('quarry');
+  await expect(marked(page, 'game-row')).toHaveText([/Old Quarry/]);
+});

@@ -1,0 +1,94 @@
+// Every screen and sheet, and the taps that reach it from Home.
+import type { Page } from '@playwright/test';
+import { calendarDateOf } from '@/domain/calendar';
+import type { Records } from '@/domain/records';
+import { button, marked } from './browser';
+import { career } from './career';
+import { aCrewMember, aGame, aPayment, aReview, aTrip, daysFromNow } from './records';
+
+export type Tap = string | RegExp | { testId: string };
+
+const GAME = { testId: 'game-row' };
+const PAYER = { testId: 'payer-row' };
+const REVIEW = / of 5$/;
+const RECEIVED = ['Money', 'Payments received'];
+
+export const TOUR: Record<string, Tap[]> = {
+  Home: [],
+  'Needs attention': [/^See all/],
+  Games: ['Games'],
+  'Game editor': ['Add game'],
+  'Crew picker': ['Add game', /^Crew:/],
+  'Game detail': [GAME],
+  'Status sheet': [GAME, 'Change status'],
+  'Payment sheet': [GAME, 'Add payment'],
+  'Delete confirmation': [GAME, 'Delete game'],
+  Money: ['Money'],
+  'Other seasons': ['Money', /^Owed from other seasons/],
+  Payer: ['Money', PAYER],
+  'Record payment': ['Money', PAYER, 'Record payment'],
+  'Payments received': RECEIVED,
+  'Check detail': [...RECEIVED, /^Check · Tri-County/],
+  'Edit payment': [...RECEIVED, /^Check · Tri-County/, GAME],
+  Costs: ['Mileage & Expenses'],
+  'Trip editor': ['Mileage & Expenses', 'Add mileage'],
+  'Game picker': ['Mileage & Expenses', 'Add mileage', /^Game:/],
+  'Expense editor': ['Mileage & Expenses', 'Add expense'],
+  Performance: ['Performance'],
+  'Review detail': ['Performance', REVIEW],
+  'Review editor': ['Performance', REVIEW, 'Edit'],
+  Crew: ['Crew'],
+  'Crew detail': ['Crew', /^Partner 1\b/],
+  'Crew editor': ['Crew', 'Add crew member'],
+  Settings: ['Settings'],
+  'Delete all data': ['Settings', 'Delete all data'],
+  Paywall: ['Settings', /^Subscription/],
+};
+
+export const targetOf = (page: Page, tap: Tap) =>
+  (typeof tap === 'object' && 'testId' in tap ? marked(page, tap.testId) : button(page, tap)).first();
+
+export async function follow(page: Page, taps: Tap[]) {
+  for (const tap of taps) await targetOf(page, tap).click();
+}
+
+/** A career plus what strains a screen: long names, a five-figure fee, a 50-game debt, loose ends. */
+export function tourRecords(gameCount: number, seed?: number): Records {
+  const base = career(gameCount, seed);
+  const payer = 'Tri-County Interscholastic Officials Association';
+  const long = {
+    payer,
+    homeTeam: 'Our Lady of the Lakes Regional Preparatory Academy',
+    awayTeam: 'Northwestern Consolidated Technical High School',
+    location: 'Memorial Athletic Complex, North Auxiliary Field 12',
+  };
+  const dawn = new Date(new Date().setHours(0, 5, 0, 0)).toISOString();
+  const partner = aCrewMember({
+    name: 'A partner whose name runs on for quite a while',
+    phoneText: '555-01',
+  });
+  const next = aGame({ ...long, startAt: dawn, fee: 4_876_543, crewIds: [partner.id] });
+  const paid = [1, 2].map(() => aGame({ ...long, startAt: dawn, status: 'completed', fee: 1_234_567 }));
+  const owing = Array.from({ length: 49 }, (_, week) =>
+    aGame({ payer, status: 'completed', startAt: daysFromNow(-7 - 8 * week) }),
+  );
+  const looseEnds = [2, 3, 4, 5].map((days) => aGame({ startAt: daysFromNow(-days) }));
+  const check = {
+    batchId: 'check',
+    method: 'check',
+    note: 'No. 1042',
+    paidOn: calendarDateOf(new Date()),
+  } as const;
+  return {
+    ...base,
+    games: [...base.games, next, ...paid, ...owing, ...looseEnds],
+    payments: [
+      ...base.payments,
+      aPayment(next, 2500),
+      ...paid.map((game) => aPayment(game, game.fee, check)),
+    ],
+    mileage: [...base.mileage, aTrip({ gameId: next.id, from: 'Home', to: long.location })],
+    reviews: [...base.reviews, ...paid.map((game) => aReview(game, undefined, 'Stayed wide on counters.'))],
+    crew: [...base.crew, partner],
+  };
+}
