@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { onDemand, tryLoading } from '@/shared/utils/onDemand';
 import { keepSafetyCopy } from '@/state/persistence/session';
 
@@ -18,7 +18,13 @@ async function workAfterLaunch() {
 
 export function useWorkAfterLaunch() {
   useEffect(() => {
-    const timer = setTimeout(() => tryLoading({ load: workAfterLaunch }), SETTLE_MS);
-    return () => clearTimeout(timer);
+    const run = () => tryLoading({ load: workAfterLaunch });
+    const timer = setTimeout(run, SETTLE_MS);
+    // A phone keeps an app alive for days, so coming back to it counts as a launch.
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && run());
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, []);
 }

@@ -1,7 +1,14 @@
 import { aGame } from '@testing/records';
 import { accountsOf } from './accounts';
 import { gapsIn, nextThreeGames } from './agenda';
-import { calendarDateOf, daysBetween, isCalendarDate, localMoment, monthNumberOfDate } from './calendar';
+import {
+  calendarDateOf,
+  daysBetween,
+  isCalendarDate,
+  isInstant,
+  localMoment,
+  monthNumberOfDate,
+} from './calendar';
 import { seasonName, seasonOfMonth, seasonRange } from './season';
 
 test('these tests run far from UTC', () => {
@@ -22,6 +29,12 @@ test('only real days are dates', () => {
     false,
     false,
   ]);
+});
+
+test('only real moments with a zone are instants', () => {
+  const good = ['2027-01-31T23:59:59.999Z', '2027-04-10T09:00-05:00'];
+  const bad = ['2027-02-31T10:00:00Z', '2027-04-10T25:00:00Z', '2027-04-10T09:00:00', '2027-04-10', null];
+  expect([...good, ...bad].filter(isInstant)).toEqual(good);
 });
 
 test('days are counted whole across a clock change', () =>

@@ -4,16 +4,18 @@ export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
 const DATE = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const TIME_AND_ZONE = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 const twoDigits = (value: number) => String(value).padStart(2, '0');
-
-export const isInstant = (value: unknown) =>
-  typeof value === 'string' && INSTANT.test(value) && !Number.isNaN(Date.parse(value));
 
 export const isCalendarDate = (value: unknown) =>
   typeof value === 'string' &&
   DATE.test(value) &&
-  (value.slice(8) <= '28' || calendarDateOf(localMoment(value)) === value);
+  (value.slice(8) <= '28' ||
+    Number(value.slice(8)) <= dayOfMonthNumber(monthNumberOfDate(value) + 1, 0).getDate());
+
+// By pattern, since Date.parse is slow at launch and takes 31 February.
+export const isInstant = (value: unknown) =>
+  typeof value === 'string' && TIME_AND_ZONE.test(value) && isCalendarDate(value.slice(0, 10));
 
 export const calendarDateOf = (moment: Date) =>
   `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;

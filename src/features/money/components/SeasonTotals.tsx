@@ -38,7 +38,7 @@ export function SeasonTotals({ accounts, season }: { accounts: Account[]; season
             testID="money-outstanding"
             variant="pageTitle"
             tone={outstanding > 0 ? 'yellow' : 'white'}
-            className="tabular-nums"
+            tabular
           >
             {money(outstanding)}
           </Text>

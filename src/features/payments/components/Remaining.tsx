@@ -17,7 +17,7 @@ export function Remaining({ balance, over }: { balance: number; over: number }) 
           aria-live="polite"
           variant="pageTitle"
           tone={balance > 0 ? 'yellow' : 'green'}
-          className="tabular-nums"
+          tabular
         >
           {money(balance)}
         </Text>

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
 
@@ -39,6 +40,12 @@ export function useForm<Values extends object, Output>(
   const [values, setValues] = useState(initial);
   const [showsErrors, setShowsErrors] = useState(false);
   const [inputs] = useState(() => new Map<keyof Values, Focusable | null>());
+  // One setter per field for good, so a keystroke does not draw the other fields again.
+  const [setterOf] = useState(() =>
+    memoize(
+      (key: keyof Values) => (value: unknown) => setValues((current) => ({ ...current, [key]: value })),
+    ),
+  );
   const finished = useRef(false);
 
   const keys = Object.keys(start) as (keyof Values)[];
@@ -54,7 +61,7 @@ export function useForm<Values extends object, Output>(
 
   const field: Form<Values>['field'] = (key) => ({
     value: values[key],
-    onChange: (value) => setValues((current) => ({ ...current, [key]: value })),
+    onChange: setterOf(key),
     error: errorAt(key),
   });
 

@@ -57,7 +57,7 @@ export const GameRow = memo(function GameRow({ account, showsYear }: Props) {
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <StatusWord status={game.status} />
-          <Text variant="label" tone={tone} className="tabular-nums">
+          <Text variant="label" tone={tone} tabular>
             {cents === undefined ? word : `${money(cents)} ${word.toLowerCase()}`}
           </Text>
         </View>

@@ -14,7 +14,7 @@ export function useSheet(onClosed: () => void): SheetControl {
   return {
     closing,
     close(then) {
-      next.current ??= then;
+      if (!next.current) next.current = then;
       setClosing(true);
     },
     closed() {

@@ -23,7 +23,8 @@ export function FittedFigure({ text, size, room, tone, testID }: Props) {
       testID={testID}
       numberOfLines={1}
       adjustsFontSizeToFit
-      className="tabular-nums tracking-[-0.5px]"
+      tabular
+      className="tracking-[-0.5px]"
       style={{ fontSize, lineHeight: Math.round(size * 1.2) }}
     >
       {text}

@@ -30,7 +30,7 @@ export function Row({ title, onPress, icon, details, figure, tone, testID }: Pro
           <TitledLines title={title} details={details} />
         </View>
         {figure !== undefined && (
-          <Text variant="cardTitle" tone={tone} className="tabular-nums">
+          <Text variant="cardTitle" tone={tone} tabular>
             {figure}
           </Text>
         )}

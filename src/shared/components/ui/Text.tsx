@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { TONES, type Tone } from '../../styles/theme';
 
 const VARIANTS = {
@@ -15,11 +15,22 @@ const VARIANTS = {
   figure: 'font-w700',
 };
 
+// As a style, since NativeWind drops Tailwind's class for it on a phone.
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  /** Digits of equal width, for money. */
+  tabular?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'white', className = '', ...props }: Props) {
-  return <NativeText className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`} {...props} />;
+export function Text({ variant = 'body', tone = 'white', tabular, className = '', style, ...props }: Props) {
+  return (
+    <NativeText
+      className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`}
+      style={tabular ? [TABULAR, style] : style}
+      {...props}
+    />
+  );
 }
