@@ -33,8 +33,8 @@ test('who owes what is 1 tap from Home, across all seasons', async ({ page }) =>
   const taps = await countTaps(page);
   await tap(page, 'Money');
   await expect(marked(page, 'payer-row')).toHaveText([
-    /Metro9 games.*\$540.00/,
-    /No payer set1 game · 400 days.*\$45.00/,
+    /Metro\$540.009 games/,
+    /No payer set\$45.001 game · 400 days/,
   ]);
   await expect(marked(page, 'payer-row').first()).toBeInViewport();
   expect(await taps()).toBe(1);

@@ -31,7 +31,7 @@ export function BalanceCard({ account, children }: { account: Account; children:
       </View>
       <View className="items-center gap-1">
         <SportIcon sport={game.sport} size={28} />
-        <Text variant="cardTitle" className="mb-2 max-w-full text-center">
+        <Text variant="cardTitle" numberOfLines={3} className="mb-2 max-w-full text-center">
           {gameTitle(game)}
         </Text>
         <Text variant="capitals" tone="muted">

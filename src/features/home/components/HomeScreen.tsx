@@ -45,7 +45,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             onPress={openMoney}
           />
           <AmountTile
-            label="Outstanding, all seasons"
+            label="Total outstanding"
             icon="hourglass-outline"
             cents={outstanding}
             tone={outstanding > 0 ? 'yellow' : 'white'}

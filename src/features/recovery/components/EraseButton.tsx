@@ -21,7 +21,7 @@ export function EraseButton({ label }: { label: string }) {
       {typed !== undefined && (
         <ConfirmSheet
           destructive
-          title="Delete everything?"
+          title="Delete all data?"
           message="Every record, setting and safety copy on this device is deleted for good. This does not cancel your subscription."
           confirmLabel="Delete everything"
           disabled={typed.trim() !== 'DELETE'}

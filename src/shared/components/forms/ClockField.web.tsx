@@ -9,7 +9,7 @@ export function ClockField({ mode, value, onChange, ...field }: ClockFieldProps)
         aria-label={field.label}
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        className={`${inputBox(field.error)} ${INPUT_TEXT}`}
+        className={`${inputBox(field.error)} ${INPUT_TEXT} min-w-[9em]`}
       />
     </Field>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../ui/Text';
 
@@ -33,12 +33,16 @@ export function Field({ label, error, hint, children }: Props) {
   );
 }
 
-/** Side by side, or stacked where the screen is too narrow. */
+/** Side by side, or stacked where the screen is too narrow or the text too large. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
+  const flexBasis = 144 * useWindowDimensions().fontScale;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-      <View className="grow basis-36">{children[0]}</View>
-      <View className="grow basis-36">{children[1]}</View>
+      {children.map((field, place) => (
+        <View key={place} className="shrink grow web:min-w-min" style={{ flexBasis }}>
+          {field}
+        </View>
+      ))}
     </View>
   );
 }

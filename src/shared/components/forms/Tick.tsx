@@ -1,6 +1,7 @@
 import { Platform, Pressable, View } from 'react-native';
+import { Captions, type Lines } from '../ui/Captions';
 import { Icon } from '../ui/Icon';
-import { TitledLines, type Lines } from '../ui/TitledLines';
+import { Text } from '../ui/Text';
 import type { FieldProps } from './Field';
 
 interface Props extends Pick<FieldProps<boolean>, 'label' | 'value' | 'onChange'> {
@@ -32,7 +33,8 @@ export function Tick({ label, value, onChange, details = [], disabled }: Props) 
         tone={value ? 'lime' : 'muted'}
       />
       <View className="flex-1">
-        <TitledLines title={label} details={details} />
+        <Text variant="rowTitle">{label}</Text>
+        <Captions lines={details} />
       </View>
     </Pressable>
   );

@@ -8,7 +8,7 @@ export function Fact({ name, value, tone }: { name: string; value: string | unde
   return (
     <View className="flex-row flex-wrap justify-between gap-x-4">
       <Text tone="muted">{name}</Text>
-      <Text variant="rowTitle" tone={tone} tabular className="max-w-full">
+      <Text variant="rowTitle" tone={tone} tabular className="ml-auto max-w-full">
         {value}
       </Text>
     </View>

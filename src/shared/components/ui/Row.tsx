@@ -1,9 +1,9 @@
 import { Pressable, View } from 'react-native';
 import type { Tone } from '../../styles/theme';
+import { Captions, type Lines } from './Captions';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
-import { TitledLines, type Lines } from './TitledLines';
 
 interface Props {
   title: string;
@@ -25,15 +25,18 @@ export function Row({ title, onPress, icon, details, figure, tone, testID }: Pro
       className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-raised bg-card p-3 active:bg-raised"
     >
       {icon && <IconDisc name={icon} tone={tone} />}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="grow basis-32">
-          <TitledLines title={title} details={details} />
-        </View>
-        {figure !== undefined && (
-          <Text variant="cardTitle" tone={tone} tabular>
-            {figure}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          <Text variant="rowTitle" className="grow basis-32">
+            {title}
           </Text>
-        )}
+          {figure !== undefined && (
+            <Text variant="cardTitle" tone={tone} tabular>
+              {figure}
+            </Text>
+          )}
+        </View>
+        <Captions lines={details} />
       </View>
       <Icon name="chevron-forward" size={16} />
     </Pressable>
