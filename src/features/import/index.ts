@@ -1,0 +1,2 @@
+export { ImportScreen } from './components/ImportScreen';
+export { importReaders } from './services/importReaders';
