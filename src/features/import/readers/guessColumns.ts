@@ -5,7 +5,7 @@ import { readDate, splitDateAndTime } from './dateText';
 // Headers as letters only, the likeliest first. An earlier role has first pick.
 const HEADERS: Record<ColumnRole, RegExp[]> = {
   date: [/^(game|match|event|start)?date((and)?time)?$/, /^(start(s|at|sat)?|when|datum|fecha|(game)?day)$/],
-  time: [/^(game|match|event|start|kickoff)?time$/, /^(starts?|kickoff|ko|tipoff|firstpitch|hora)$/],
+  time: [/^(game|match|event|start|kickoff)?time$/, /^(starts?|begins?|kickoff|ko|tipoff|firstpitch|hora)$/],
   zone: [/^(timezone|tz)$/],
   home: [/^(home|host)(team|school|club|side)?(name)?$/],
   away: [/^(away|visitors?|visiting|guests?|road)(team|school|club|side)?(name)?$/],
@@ -45,6 +45,8 @@ export function columnsByHeader(headers: string[]): Columns {
   return columns;
 }
 
+const NOT_THE_START = /^(end|finish|until|report|arriv|duration|created|updated|paid)/i;
+
 function holdsDate(cell: string): boolean {
   const { date } = splitDateAndTime(cell);
   // A plain number is more often a game's number than a spreadsheet's count of days.
@@ -58,7 +60,8 @@ const holdsOnlyTime = (cell: string) => /:|m\.?$/i.test(cell) && readClock(cell)
 export const filledCount = ({ cells }: TableLine) => cells.filter(Boolean).length;
 
 /** The date and time of a line, for headers in another language or none at all. */
-export function columnsByContent({ cells }: TableLine): Columns {
+export function columnsByContent(line: TableLine, headers: string[] = []): Columns {
+  const cells = line.cells.map((cell, place) => (NOT_THE_START.test(headers[place] ?? '') ? '' : cell));
   const date = cells.findIndex(holdsDate);
   if (date < 0) return {};
   const hasOwnTime = /[1-9]/.test(splitDateAndTime(cells[date] ?? '').time);

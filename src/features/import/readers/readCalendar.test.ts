@@ -1,5 +1,5 @@
 import { calendarOf, easternZone, eventOf, gameEvent, longCalendar, THREE_GAMES } from '@testing/feedServer';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isInstant } from '@/domain/calendar';
 import { readCalendar } from './readCalendar';
 

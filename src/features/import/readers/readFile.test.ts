@@ -127,6 +127,24 @@ test.each([
   expect(startsOf([line, '4/18/2027;3 PM;Owls']).rows).toMatchObject([row, next]);
 });
 
+test('a line with another delimiter is shown, not skipped as a title', () =>
+  expect(startsOf(['4/17/2027,2 PM,Hawks', '4/18/2027;3 PM;Owls']).rows).toMatchObject([
+    { startAt: null },
+    { startAt: april(18, 15) },
+  ]));
+
+test('one afternoon time without PM puts the whole column in doubt, unless it has a 24-hour time', () => {
+  const doubts = (...times: string[]) =>
+    startsOf(times.map((time) => `4/17/2027;${time};Hawks`)).rows.map(({ objection }) => !!objection);
+  expect(doubts('6:00', '8:00')).toEqual([true, true]);
+  expect(doubts('6:00', '18:00')).toEqual([false, false]);
+});
+
+test('an end time is never taken for the start', () =>
+  expect(read('Date,End Time,From,Home\n4/17/2027,4:00 PM,2:00 PM,Hawks').rows[0].startAt).toBe(
+    april(17, 14),
+  ));
+
 test('a canceled line starts unticked', () =>
   expect(read('Date,Home,Status\n2027-04-17,Hawks,Cancelled').rows[0].objection).toBe('Canceled'));
 

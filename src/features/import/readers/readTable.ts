@@ -75,7 +75,7 @@ export function readTable(text: string): Table {
 
   const named = columnsByHeader(headers);
   const sample = lines.find((line) => filledCount(line) > 1);
-  const found = sample ? columnsByContent(sample) : {};
+  const found = sample ? columnsByContent(sample, headers) : {};
   // "Day" may be the weekday, so only a header that says "date" outranks the cells.
   const saysDate = /date/i.test(headers[named.date ?? -1] ?? '');
   const date = saysDate ? named.date : (found.date ?? named.date);

@@ -9,7 +9,8 @@ import { quoted, startAtNoon, startIn, startOnDevice, unreadable, type Start } f
 import { zoneNamed } from './zones';
 
 const FIRST_MORNING_GAME = 8 * HOUR_MS;
-const ONE_IN_THE_AFTERNOON = 13 * HOUR_MS;
+const NOON = 12 * HOUR_MS;
+const OTHERWISE_DELIMITED = /\d[,;|][^ ]/;
 
 interface Moment {
   dateText: string;
@@ -38,10 +39,20 @@ function provenOrder(column: DateReadings[]): keyof DateReadings | undefined {
   return fits('dayFirst') ? 'dayFirst' : 'monthFirst';
 }
 
+/** A column with "2:00" but nothing like "14:00" or "09:00" is on a 12-hour clock and has lost its AM and PM. */
+function lacksAmAndPm(moments: Moment[]): boolean {
+  const bare = moments.flatMap(({ clock, timeText }) => (clock?.bare ? { ...clock, timeText } : []));
+  return (
+    bare.some(({ sinceMidnight }) => sinceMidnight < FIRST_MORNING_GAME) &&
+    bare.every(({ sinceMidnight, timeText }) => sinceMidnight < NOON + HOUR_MS && !timeText.startsWith('0'))
+  );
+}
+
 /** Titles, section headings and totals. */
 function isDecoration(line: TableLine, row: ImportRow, { dateText }: Moment): boolean {
   const namesGame = row.homeTeam || row.awayTeam || row.assignmentLevel;
-  if (line.brokenQuotes) return false;
+  const malformed = line.brokenQuotes || line.cells.some((cell) => OTHERWISE_DELIMITED.test(cell));
+  if (malformed || row.timeGiven) return false;
   return filledCount(line) === 1 || (!namesGame && !row.startAt && !/\d/.test(dateText));
 }
 
@@ -64,10 +75,7 @@ export function readTableRows({ headers, lines }: Table, mapping: Mapping): Tabl
 
   const proven = provenOrder(entries.map(({ moment }) => moment.dates));
   const order = proven ?? (mapping.dayFirst ? 'dayFirst' : 'monthFirst');
-  const has24HourClock = entries.some(
-    ({ moment: { clock, timeText } }) =>
-      clock?.bare && (clock.sinceMidnight >= ONE_IN_THE_AFTERNOON || timeText.startsWith('0')),
-  );
+  const halvesLost = lacksAmAndPm(entries.map(({ moment }) => moment));
   const zoneOf = remembered(zoneNamed);
   // As in "Time (ET)".
   const headerNote = /\(([^()]+)\)$/.exec(cellOf(headers, 'time') || cellOf(headers, 'date'))?.[1];
@@ -84,7 +92,7 @@ export function readTableRows({ headers, lines }: Table, mapping: Mapping): Tabl
     const wall = midnight + clock.sinceMidnight;
     const zoneName = clock.zoneName || cellOf(cells, 'zone') || headerZone;
     const start = zoneName ? startIn(zoneOf(zoneName), zoneName, wall) : startOnDevice(wall);
-    if (clock.bare && !has24HourClock && clock.sinceMidnight < FIRST_MORNING_GAME)
+    if (halvesLost && clock.bare && clock.sinceMidnight < NOON)
       start.objection ??= `${quoted(timeText)} has no AM or PM, and is read as morning`;
     return start;
   }

@@ -25,7 +25,7 @@ export const deviceZone = zoneOfOffsets((instant) => -new Date(instant).getTimez
 
 function ianaZone(name: string): Zone | undefined {
   const zone = IANAZone.create(name);
-  if (!zone.isValid) return undefined;
+  if (!zone.isValid || Number.isNaN(zone.offset(0))) return undefined;
   const offsetAt = (instant: number) => Math.round(zone.offset(instant) * MINUTE_MS);
   // Asking Intl is slow, so it is asked once a fortnight, and exactly only where the offset changes.
   const offsetAtStartOf = remembered((fortnight: number) => offsetAt(fortnight * FORTNIGHT_MS));
