@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, field, marked, openApp, seedEntries, tap } from '@testing/browser';
+import { button, chooseFile, field, marked, openApp, seedEntries, tap } from '@testing/browser';
 import { DAMAGES } from '@testing/damages';
 import { barriersOn } from '@testing/pageChecks';
 import { recordsWith } from '@testing/records';
@@ -17,7 +17,7 @@ for (const [name, taps] of Object.entries(TOUR)) {
   });
 }
 
-for (const name of ['Games', 'Money', 'Mileage & Expenses', 'Performance', 'Crew']) {
+for (const name of ['Games', 'Money', 'Mileage & Expenses', 'Performance', 'Crew', 'Import']) {
   test(`${name} has no barriers when empty`, async ({ page }) => {
     await openApp(page, recordsWith());
     await tap(page, name);
@@ -30,6 +30,20 @@ test('Onboarding has no barriers, and announces its errors', async ({ page }) =>
   await field(page, 'Mileage rate').fill('abc');
   await tap(page, 'Get started');
   await expect(page.getByRole('alert')).toHaveText([/at least one sport/, /digits only/]);
+  expect(await barriersOn(page)).toEqual([]);
+});
+
+test('the import preview and its columns have no barriers', async ({ page }) => {
+  await openApp(page, records);
+  await tap(page, 'Import');
+  await chooseFile(
+    page,
+    'Choose a file',
+    'Date,Time,Home,Away\n4/3/2027,2:00 PM,Owls,Hawks\nsoon,TBD,Owls,Bears',
+  );
+  await button(page, /^Change columns/).waitFor();
+  expect(await barriersOn(page)).toEqual([]);
+  await tap(page, /^Change columns/);
   expect(await barriersOn(page)).toEqual([]);
 });
 

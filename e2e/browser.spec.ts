@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { button, field, marked, openApp, storedIn, tap, words } from '@testing/browser';
 import { aGame, recordsWith } from '@testing/records';
@@ -37,8 +38,11 @@ test('a stale or made-up address opens something sensible', async ({ page }) => 
 
 test('once Home is idle, a lost connection breaks nothing', async ({ page, context }) => {
   await openApp(page, recordsWith({ games: [aGame({ status: 'completed' })] }));
-  await page.waitForResponse(/phoneNumbers/);
-  await page.waitForLoadState('networkidle');
+  const fetched = () =>
+    page.evaluate(
+      () => performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js')).length,
+    );
+  await expect.poll(fetched).toBe(readdirSync('dist/_expo/static/js/web').length);
   await context.setOffline(true);
   await tap(page, 'Money');
   await expect(page.getByRole('img', { name: /\$60.00/ })).toBeVisible();

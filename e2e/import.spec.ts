@@ -1,16 +1,14 @@
 import { expect, test, type Page } from '@playwright/test';
 import type { Feed } from '@/domain/records';
-import { button, field, openApp, tap, words } from '@testing/browser';
+import { button, chooseFile, field, openApp, storedIn, tap, words } from '@testing/browser';
 import { serveFeeds, THREE_GAMES } from '@testing/feedServer';
 import { aGame, recordsWith } from '@testing/records';
-import { recordsIn } from '@testing/storedFormat';
 
 let server: Awaited<ReturnType<typeof serveFeeds>>;
 test.beforeAll(async () => void (server = await serveFeeds()));
 test.afterAll(() => server.stop());
 
 const knownGame = aGame({ startAt: '2027-04-10T14:00:00.000Z' });
-const stored = async (page: Page) => recordsIn(await page.evaluate(() => ({ ...localStorage })));
 const toast = (page: Page, message: string) => page.getByRole('alert').getByText(message, { exact: true });
 
 async function addFeed(page: Page, path: string) {
@@ -25,15 +23,14 @@ test('acceptance 9: of three events one is a duplicate, and two scheduled games 
 }) => {
   await openApp(page, recordsWith({ games: [knownGame] }));
   await tap(page, 'Import');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
-  await chooser.setFiles({ name: 'games.ics', mimeType: 'text/calendar', buffer: Buffer.from(THREE_GAMES) });
+  await chooseFile(page, 'Choose a file', THREE_GAMES);
 
   await expect(words(page, '2 new · 1 duplicate')).toBeVisible();
   await expect(words(page, /Apr 17, 2027, 11:00\sAM/)).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Jefferson vs Lincoln' })).not.toBeChecked();
   await button(page, 'Import 2 games').dblclick();
   const arrived = { status: 'scheduled', fee: 0 };
-  await expect.poll(async () => (await stored(page)).games).toMatchObject([knownGame, arrived, arrived]);
+  await expect.poll(async () => (await storedIn(page)).games).toMatchObject([knownGame, arrived, arrived]);
 });
 
 test('acceptance 10: a refresh offline says so, changes no games and can be retried', async ({
@@ -55,7 +52,7 @@ test('acceptance 10: a refresh offline says so, changes no games and can be retr
   await tap(page, 'Refresh');
   await expect(toast(page, 'Feed unreachable')).toBeVisible();
   await expect
-    .poll(() => stored(page))
+    .poll(() => storedIn(page))
     .toMatchObject({ games: records.games, feeds: [{ ...feed, lastError: 'Feed unreachable' }] });
 
   await context.setOffline(false);
@@ -82,7 +79,7 @@ for (const [path, message] of [
     await addFeed(page, path);
     await expect(toast(page, message)).toBeVisible();
     await expect(button(page, 'Retry refresh')).toBeEnabled();
-    expect((await stored(page)).games).toEqual([]);
+    expect((await storedIn(page)).games).toEqual([]);
   });
 }
 

@@ -10,7 +10,7 @@ export type Tap = string | RegExp | { testId: string };
 
 const GAME = { testId: 'game-row' };
 const PAYER = { testId: 'payer-row' };
-const REVIEW = / of 5$/;
+const REVIEW = / of 5 /;
 const RECEIVED = ['Money', 'Payments received'];
 
 export const TOUR: Record<string, Tap[]> = {
@@ -40,7 +40,9 @@ export const TOUR: Record<string, Tap[]> = {
   Crew: ['Crew'],
   'Crew detail': ['Crew', /^Partner 1\b/],
   'Crew editor': ['Crew', 'Add crew member'],
+  Import: ['Import'],
   Settings: ['Settings'],
+  Export: ['Settings', 'Export CSV'],
   'Delete all data': ['Settings', 'Delete all data'],
   Paywall: ['Settings', /^Subscription/],
 };
@@ -90,5 +92,14 @@ export function tourRecords(gameCount: number, seed?: number): Records {
     mileage: [...base.mileage, aTrip({ gameId: next.id, from: 'Home', to: long.location })],
     reviews: [...base.reviews, ...paid.map((game) => aReview(game, undefined, 'Stayed wide on counters.'))],
     crew: [...base.crew, partner],
+    feeds: [
+      {
+        id: 'feed',
+        url: 'https://league.example/games.ics',
+        sport: 'soccer',
+        lastFetchedAt: dawn,
+        lastError: 'Feed unreachable',
+      },
+    ],
   };
 }

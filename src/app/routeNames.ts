@@ -20,6 +20,8 @@ export const LATER_ROUTES = [
   'Crew',
   'CrewDetail',
   'CrewEditor',
+  'Import',
+  'Export',
   'Settings',
   'Paywall',
 ] as const satisfies (keyof Routes)[];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aGame, aPayment } from '@testing/records';
 import { accountFor, accountsOf, earnedLostBy, standingOf } from './accounts';
 import { debtorsIn, unpaidGamesOf } from './payers';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { moneyFormat } from '@/shared/utils/moneyFormat';
 import { CURRENCY_NAMES } from './currencies';
 import { tripValue } from './mileage';

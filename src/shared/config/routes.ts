@@ -24,6 +24,7 @@ export type Routes = {
   CrewDetail: { memberId: string };
   CrewEditor: { memberId?: string } | undefined;
   Import: undefined;
+  Export: undefined;
   Settings: undefined;
   Paywall: undefined;
 };

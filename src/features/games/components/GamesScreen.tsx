@@ -72,6 +72,7 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
         advice="Add a game, or import your assignments from a calendar or a file."
       >
         <Button label="Add your first game" onPress={addGame} />
+        <Button kind="quiet" label="Import" onPress={() => navigation.navigate('Import')} />
       </EmptyState>
     ) : (
       <EmptyState icon="search-outline" title="No games match">

@@ -6,6 +6,7 @@ const DESTINATIONS = [
   { route: 'Costs', title: 'Mileage & Expenses', icon: 'car-outline' },
   { route: 'Performance', title: 'Performance', icon: 'analytics-outline' },
   { route: 'Crew', title: 'Crew', icon: 'people-outline' },
+  { route: 'Import', title: 'Import', icon: 'download-outline' },
   { route: 'Settings', title: 'Settings', icon: 'settings-outline' },
 ] as const;
 

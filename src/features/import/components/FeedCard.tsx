@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import type { Feed } from '@/domain/records';
 import { sportOf } from '@/domain/sports';
 import { Button } from '@/shared/components/ui/Button';
+import { Captions } from '@/shared/components/ui/Captions';
 import { Card } from '@/shared/components/ui/Card';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { Text } from '@/shared/components/ui/Text';
-import { TitledLines } from '@/shared/components/ui/TitledLines';
 import { feedHost } from '../utils/feedAddress';
 import { dayAndTime } from '../utils/lineWording';
 
@@ -24,7 +24,8 @@ export function FeedCard({ feed, fetching, onRefresh, onRemove }: Props) {
     <Card>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <TitledLines title={host} details={[sportOf(sport).name, fetched]} />
+          <Text variant="rowTitle">{host}</Text>
+          <Captions lines={[sportOf(sport).name, fetched]} />
         </View>
         <IconButton label={`Remove ${host}`} icon="trash-outline" disabled={fetching} onPress={onRemove} />
       </View>

@@ -31,6 +31,12 @@ export function DataSection({ onRestored }: { onRestored: () => void }) {
         onPress={() => navigation.navigate('Paywall')}
       />
       <SectionHeading title="Your data" />
+      <Button
+        kind="quiet"
+        icon="share-outline"
+        label="Export CSV"
+        onPress={() => navigation.navigate('Export')}
+      />
       <Button kind="quiet" icon="save-outline" label="Save a backup" onPress={saveBackup} />
       <RestoreBackupButton onRestored={onRestored} />
       <EraseButton label="Delete all data" />

@@ -1,0 +1,22 @@
+import type { UnparseConfig } from 'papaparse';
+import type { Cell } from './tables';
+
+export type WriteCsv = (rows: string[][], config: UnparseConfig) => string;
+
+// Without it Excel reads UTF-8 as Windows-1252.
+const BYTE_ORDER_MARK = '\uFEFF';
+// papaparse's own pattern misses cells of several lines.
+const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
+
+/** Where decimals take a comma, Excel expects them so, with semicolons between the columns. */
+export function spreadsheetText(table: Cell[][], decimalMark: string, writeCsv: WriteCsv): string {
+  const usesComma = decimalMark === ',';
+  const rows = table.map((row) =>
+    row.map((cell) =>
+      typeof cell === 'string' ? cell : usesComma ? cell.digits.replace('.', ',') : cell.digits,
+    ),
+  );
+  return (
+    BYTE_ORDER_MARK + writeCsv(rows, { delimiter: usesComma ? ';' : ',', escapeFormulae: STARTS_A_FORMULA })
+  );
+}
