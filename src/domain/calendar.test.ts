@@ -31,6 +31,19 @@ test('only real days are dates', () => {
   ]);
 });
 
+test('the date pattern agrees with the calendar from 1896 to 2104', () => {
+  const disagreements = [];
+  for (let year = 1896; year <= 2104; year++) {
+    for (let month = 1; month <= 12; month++) {
+      for (const day of [1, 10, 28, 29, 30, 31]) {
+        const text = `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+        if (isCalendarDate(text) !== new Date(text).toISOString().startsWith(text)) disagreements.push(text);
+      }
+    }
+  }
+  expect(disagreements).toEqual([]);
+});
+
 test('only real moments with a zone are instants', () => {
   const good = ['2027-01-31T23:59:59.999Z', '2027-04-10T09:00-05:00'];
   const bad = ['2027-02-31T10:00:00Z', '2027-04-10T25:00:00Z', '2027-04-10T09:00:00', '2027-04-10', null];

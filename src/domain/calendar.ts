@@ -3,19 +3,19 @@
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
-const DATE = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const TIME_AND_ZONE = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+// Patterns alone, since every stored date is checked at launch. Date.parse is slower, and takes 31 February.
+const MONTH_AND_DAY =
+  '(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)';
+const LEAP_YEAR = '(?:[1-9]\\d(?:0[48]|[2468][048]|[13579][26])|(?:[2468][048]|[13579][26])00)';
+const DAY = `(?:[1-9]\\d{3}-${MONTH_AND_DAY}|${LEAP_YEAR}-02-29)`;
+const CLOCK = '(?:[01]\\d|2[0-3]):[0-5]\\d';
+const DATE = new RegExp(`^${DAY}$`);
+const INSTANT = new RegExp(`^${DAY}T${CLOCK}(?::[0-5]\\d(?:\\.\\d+)?)?(?:Z|[+-]${CLOCK})$`);
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-export const isCalendarDate = (value: unknown) =>
-  typeof value === 'string' &&
-  DATE.test(value) &&
-  (value.slice(8) <= '28' ||
-    Number(value.slice(8)) <= dayOfMonthNumber(monthNumberOfDate(value) + 1, 0).getDate());
+export const isCalendarDate = (value: unknown) => typeof value === 'string' && DATE.test(value);
 
-// By pattern, since Date.parse is slow at launch and takes 31 February.
-export const isInstant = (value: unknown) =>
-  typeof value === 'string' && TIME_AND_ZONE.test(value) && isCalendarDate(value.slice(0, 10));
+export const isInstant = (value: unknown) => typeof value === 'string' && INSTANT.test(value);
 
 export const calendarDateOf = (moment: Date) =>
   `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;

@@ -1,17 +1,20 @@
 import * as v from 'valibot';
+import { quickCheck } from './quickCheck';
 import { LIST_NAMES, recordsSchema, type Records } from './records';
 import { Refusal } from './refusal';
 
+const areRecords = quickCheck(recordsSchema);
+
 /** Returns the candidate as records, or refuses with the first thing wrong with it. */
 export function checkRecords(candidate: unknown): Records {
-  const result = v.safeParse(recordsSchema, candidate, { abortEarly: true });
-  if (!result.success) throw new Refusal(describeIssue(result.issues[0]));
-  checkLinks(result.output);
-  return result.output;
+  if (!areRecords(candidate)) throw new Refusal(firstFaultIn(candidate));
+  checkLinks(candidate);
+  return candidate;
 }
 
-function describeIssue(issue: v.BaseIssue<unknown>): string {
-  const [collection = 'records', place, field] = (issue.path ?? []).map(({ key }) => key);
+function firstFaultIn(candidate: unknown): string {
+  const path = v.safeParse(recordsSchema, candidate, { abortEarly: true }).issues?.[0].path ?? [];
+  const [collection = 'records', place, field] = path.map(({ key }) => key);
   if (typeof place !== 'number') return `The ${collection} data is missing or invalid.`;
   return `Entry ${place + 1} of ${collection} has a missing or invalid ${field ?? 'value'}.`;
 }

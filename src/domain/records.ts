@@ -19,6 +19,9 @@ export const PAY_METHODS = ['cash', 'check', 'bank_transfer', 'payment_app', 'pa
 export const EXPENSE_KINDS = ['equipment', 'uniform', 'dues', 'training', 'meals', 'other'] as const;
 export const REVIEW_SCOPES = ['position', 'crew'] as const;
 
+// Single checks, since a pipe costs several steps a field and every record is checked at launch.
+const upTo = (max: number) =>
+  v.custom<number>((value) => typeof value === 'number' && value >= 0 && value <= max);
 const wholeNumber = (min: number, max: number) =>
   v.custom<number>(
     (value) => typeof value === 'number' && Number.isInteger(value) && value >= min && value <= max,
@@ -29,7 +32,7 @@ const id = v.custom<string>((value) => typeof value === 'string' && value !== ''
 const instant = v.custom<string>(isInstant);
 const calendarDate = v.custom<string>(isCalendarDate);
 const cents = wholeNumber(0, MAX_CENTS);
-const rateCents = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_CENTS));
+const rateCents = upTo(MAX_CENTS);
 const sport = v.picklist(SPORT_CODES);
 
 const game = v.object({
@@ -70,7 +73,7 @@ const trip = v.object({
   date: calendarDate,
   from: text,
   to: text,
-  miles: v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_MILES)),
+  miles: upTo(MAX_MILES),
   roundTrip: v.boolean(),
   rateCents,
 });

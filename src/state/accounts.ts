@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { accountsOf, type Account } from '@/domain/accounts';
 import type { Game, Payment, Records } from '@/domain/records';
 import { useRecords } from './recordsStore';
@@ -12,7 +13,8 @@ function selectAccounts({ games, payments }: Records): Account[] {
   return last.accounts;
 }
 
-export const useAccounts = () => useRecords(selectAccounts);
+/** Deferred, so that the lists further down the stack catch up after a tap is answered, not before. */
+export const useAccounts = () => useDeferredValue(useRecords(selectAccounts));
 
 export const useAccount = (gameId: string | null | undefined) =>
   useRecords((records) => selectAccounts(records).find(({ game }) => game.id === gameId));
