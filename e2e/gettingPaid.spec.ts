@@ -28,7 +28,9 @@ async function openCheckForm(page) {
 }
 
 test('who owes what is 1 tap from Home, across all seasons', async ({ page }) => {
-  const old = aGame({ status: 'completed', startAt: daysFromNow(-400), fee: 4500 });
+  const longAgo = new Date();
+  longAgo.setDate(longAgo.getDate() - 400);
+  const old = aGame({ status: 'completed', startAt: longAgo.toISOString(), fee: 4500 });
   await openApp(page, recordsWith({ games: [old, ...nineGames()] }));
   const taps = await countTaps(page);
   await tap(page, 'Money');

@@ -167,7 +167,6 @@ export type ReviewScope = Answer['scope'];
 
 export const LIST_NAMES = ['games', 'payments', 'mileage', 'expenses', 'reviews', 'crew', 'feeds'] as const;
 export const COLLECTION_NAMES = [...LIST_NAMES, 'settings', 'entitlement'] as const;
-export type ListName = (typeof LIST_NAMES)[number];
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 export const NO_RECORDS: Records = {

@@ -24,8 +24,6 @@ export function totalsOf(accounts: Account[]) {
   };
 }
 
-export type Totals = ReturnType<typeof totalsOf>;
-
 export const earnedByMonth = (accounts: Account[], season: Season) =>
   Array.from({ length: 12 }, (_, offset) => ({
     month: season + offset,
