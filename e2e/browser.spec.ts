@@ -100,3 +100,26 @@ test('on a desktop the app is a centred column, and the core job works by keyboa
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('under reduced motion a sheet appears without sliding', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, recordsWith({ games: [aGame()] }));
+  await tap(page, /Jefferson/);
+  await page.evaluate(() => {
+    window.heights = new Set();
+    const note = () =>
+      window.heights.add(parseInt(document.querySelector('[data-testid=AnimatedView]')?.style.height) || 0);
+    new MutationObserver(note).observe(document.body, { subtree: true, childList: true, attributes: true });
+  });
+  await tap(page, 'Add payment', 'Save payment');
+  expect(await page.evaluate(() => [...window.heights].filter(Boolean))).toHaveLength(1);
+});
+
+test('a tap outside a sheet does not lose what was typed', async ({ page }) => {
+  await openApp(page, recordsWith({ games: [aGame()] }));
+  await tap(page, /Jefferson/, 'Add payment');
+  await field(page, 'Amount').fill('25');
+  await page.mouse.click(200, 100);
+  await page.waitForTimeout(500);
+  await expect(field(page, 'Amount')).toHaveValue('25');
+});
