@@ -4,5 +4,13 @@ module.exports = {
   content: ['./src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // These need Reanimated, which metro.config.js leaves out.
+  corePlugins: {
+    animation: false,
+    transitionProperty: false,
+    transitionDuration: false,
+    transitionDelay: false,
+    transitionTimingFunction: false,
+  },
   theme: { colors, fontFamily, fontSize },
 };
