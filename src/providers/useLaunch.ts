@@ -36,7 +36,8 @@ export function useLaunch(): boolean {
 
   useEffect(() => {
     refreshToday();
-    void openRecords();
+    // Android can mount the app again in a running process, where a reload would drop unsaved changes.
+    if (useSession.getState().phase === 'loading') void openRecords();
     return followAppState();
   }, []);
 

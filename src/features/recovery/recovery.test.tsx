@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { DAMAGES } from '@testing/damages';
 import { disk, File } from '@testing/jest/fileSystem';
@@ -18,6 +18,7 @@ import {
   type,
 } from '@testing/phone';
 import { aGame, aPayment, PRO, recordsWith } from '@testing/records';
+import { App } from '@/app/App';
 import { DAY_MS } from '@/domain/calendar';
 import { keepSafetyCopy } from '@/state/persistence/session';
 import { useRecords } from '@/state/recordsStore';
@@ -48,6 +49,19 @@ test('a failed save keeps the change and shows a banner until the next change sa
     games: [{ status: 'completed' }],
     payments: [{ amount: 2500 }, { amount: 3500 }],
   });
+});
+
+test('an unsaved change survives the app being mounted again in the same process', async () => {
+  await launch(records);
+  await openRow();
+  const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await tap('Add payment', 'Save payment');
+  screen.unmount();
+  render(<App />);
+  await settle();
+  setItem.mockRestore();
+  await tap('Retry');
+  expect(stored().payments).toHaveLength(2);
 });
 
 test('going to the background saves at once', async () => {
