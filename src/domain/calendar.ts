@@ -1,6 +1,7 @@
 // A calendar date is the text YYYY-MM-DD and a clock time HH:mm, both on the device's own clock.
 
-export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Patterns alone, since every stored date is checked at launch. Date.parse is slower, and takes 31 February.

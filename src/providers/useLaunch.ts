@@ -7,11 +7,11 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
+import { MINUTE_MS } from '@/domain/calendar';
 import { keepSafetyCopy, openRecords, saveNow, useSession } from '@/state/persistence/session';
 import { refreshToday } from '@/state/today';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
-const MINUTE_MS = 60_000;
 
 void preventAutoHideAsync();
 

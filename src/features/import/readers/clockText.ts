@@ -1,5 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/domain/calendar';
-import { MINUTE_MS } from './zones';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/calendar';
 
 export interface Clock {
   sinceMidnight: number;

@@ -1,9 +1,8 @@
 // A wall time is what a clock shows, held as the milliseconds it would be in UTC.
 import { IANAZone } from 'luxon';
-import { DAY_MS, HOUR_MS } from '@/domain/calendar';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/calendar';
 import { remembered } from './remembered';
 
-export const MINUTE_MS = 60_000;
 const FORTNIGHT_MS = 14 * DAY_MS;
 
 /** Turns a wall time into an instant; undefined when the zone's name does not fit that date. */

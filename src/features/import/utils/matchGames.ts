@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/domain/calendar';
 import type { Game } from '@/domain/records';
 import { nameKey } from '@/domain/wording';
 import type { ImportRow } from '../types';
@@ -9,7 +10,7 @@ type Described = Pick<
 
 const OPEN_TEAM = /^(|t\.?b\.?[acd]\.?)$/;
 
-export const minuteOf = (startAt: string) => Math.floor(Date.parse(startAt) / 60_000);
+export const minuteOf = (startAt: string) => Math.floor(Date.parse(startAt) / MINUTE_MS);
 
 function traitsOf({ startAt, homeTeam, awayTeam, assignmentLevel, location, externalUid }: Described) {
   const names = [homeTeam, awayTeam].map(nameKey).map((name) => (OPEN_TEAM.test(name) ? '' : name));
