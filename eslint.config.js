@@ -35,7 +35,7 @@ module.exports = defineConfig([
     files: TESTS,
     languageOptions: {
       globals: Object.fromEntries(
-        ['jest', 'test', 'expect', 'beforeEach', 'afterEach'].map((name) => [name, 'readonly']),
+        ['jest', 'describe', 'test', 'expect', 'beforeEach', 'afterEach'].map((name) => [name, 'readonly']),
       ),
     },
   },

@@ -10,6 +10,7 @@ const UNTRANSPILED = [
   'nativewind',
   'gifted-charts-core',
   '@kayahr',
+  '@shopify',
   'react-error-boundary',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED.join('|')})`];
@@ -33,7 +34,7 @@ const screensOn = (platform) => ({
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
   },
-  setupFilesAfterEnv: ['<rootDir>/testing/jest/nativeStandIns.js'],
+  setupFilesAfterEnv: ['<rootDir>/testing/jest/nativeStandIns.js', '<rootDir>/testing/jest/listLayout.js'],
   moduleNameMapper,
   transformIgnorePatterns,
 });

@@ -77,7 +77,7 @@ test('acceptance 7: a soccer review has six questions and needs every one rated'
   await tap(page, 'Games', /Jefferson/, 'Start review');
   const fours = button(page, '4');
   await expect(fours).toHaveCount(6);
-  for (const place of [0, 1, 2, 3, 4]) await fours.nth(place).click();
+  for (const index of [0, 1, 2, 3, 4]) await fours.nth(index).click();
   await tap(page, 'Save');
   await expect(words(page, 'Rate this from 1 to 5.')).toBeVisible();
   await tap(page, '4', 'Save');

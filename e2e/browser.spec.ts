@@ -52,14 +52,15 @@ test('once Home is idle, a lost connection breaks nothing', async ({ page, conte
   await expect(words(page, 'The store cannot be reached')).toBeVisible();
 });
 
-test('a screen that failed to load can be tried again', async ({ page }) => {
-  await page.route('**/screens-*', (route) => route.abort());
-  await openApp(page, recordsWith());
-  await tap(page, 'Games');
+test('a chart that failed to load can be tried again', async ({ page }) => {
+  await page.route('**/giftedCharts-*', (route) => route.abort());
+  await openApp(page, recordsWith({ games: [aGame({ status: 'completed' })] }));
+  await tap(page, 'Money');
   await expect(words(page, 'This part did not load')).toBeVisible();
-  await page.unroute('**/screens-*');
+  await page.unroute('**/giftedCharts-*');
   await tap(page, 'Try again');
-  await expect(words(page, 'Add a game, or import')).toBeVisible();
+  await expect(words(page, 'This part did not load')).toBeHidden();
+  await expect(page.getByRole('img', { name: /\$60.00/ })).toBeVisible();
 });
 
 test('on a desktop the app is a centred column, and the core job works by keyboard', async ({ page }) => {

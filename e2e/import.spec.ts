@@ -43,6 +43,7 @@ test('acceptance 10: a refresh offline says so, changes no games and can be retr
     sport: 'soccer',
     lastFetchedAt: null,
     lastError: null,
+    importedUids: [],
   };
   const records = recordsWith({ games: [knownGame], feeds: [feed] });
   await openApp(page, records);

@@ -16,8 +16,8 @@ test('the all-time export adds up to the seasons on screen', async ({ page }) =>
     await tap(page, screen, 'Next season');
     const sums = testIds.map(() => 0);
     for (let season = 0; season < 4; season++) {
-      for (const [place, testId] of testIds.entries())
-        sums[place] += centsIn(await marked(page, testId).innerText());
+      for (const [index, testId] of testIds.entries())
+        sums[index] += centsIn(await marked(page, testId).innerText());
       await tap(page, 'Previous season');
     }
     await tap(page, 'Back');

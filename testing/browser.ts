@@ -46,6 +46,16 @@ export async function tap(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await button(page, name).last().click();
 }
 
+/** Returns a function that gives the taps made since. */
+export async function countTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const count = { taps: 0 };
+    addEventListener('pointerup', () => count.taps++, true);
+    return count;
+  });
+  return () => counter.evaluate(({ taps }) => taps);
+}
+
 export const storageOf = (page: Page): Promise<Entries> => page.evaluate(() => ({ ...localStorage }));
 
 export const storedIn = async (page: Page) => recordsIn(await storageOf(page));

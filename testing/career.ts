@@ -37,8 +37,8 @@ export function seededRandom(seed: number) {
 /** A made-up career of 250 games a year that ends a little after `now`: mostly paid, recent ones less so. */
 export function career(gameCount: number, seed = 1, now = new Date()): Records {
   const { between, pick, chance } = seededRandom(seed);
-  const crew = Array.from({ length: 24 }, (_, place) =>
-    aCrewMember({ name: `Partner ${place + 1}`, level: 'State', sports: [pick(SPORTS)] }),
+  const crew = Array.from({ length: 24 }, (_, index) =>
+    aCrewMember({ name: `Partner ${index + 1}`, level: 'State', sports: [pick(SPORTS)] }),
   );
   const records = recordsWith({
     crew,
@@ -50,8 +50,8 @@ export function career(gameCount: number, seed = 1, now = new Date()): Records {
     entitlement: PRO,
   });
 
-  for (let place = 0; place < gameCount; place++) {
-    const daysAgo = Math.round((gameCount - GAMES_AHEAD - place) * DAYS_PER_GAME);
+  for (let index = 0; index < gameCount; index++) {
+    const daysAgo = Math.round((gameCount - GAMES_AHEAD - index) * DAYS_PER_GAME);
     const start = new Date(now.getTime() - daysAgo * DAY_MS);
     start.setHours(between(9, 19), pick([0, 30]), 0, 0);
     const sport = pick(SPORTS);
@@ -89,7 +89,7 @@ export function career(gameCount: number, seed = 1, now = new Date()): Records {
       );
     if (chance(10))
       records.expenses.push(anExpense({ date, category: pick(EXPENSE_KINDS), amount: between(500, 9000) }));
-    if (place % 5 === 0)
+    if (index % 5 === 0)
       records.reviews.push(
         aReview(
           game,

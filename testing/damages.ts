@@ -2,7 +2,7 @@ import type { Records } from '@/domain/records';
 import { storedEntries, type Entries } from './storedFormat';
 
 const ROOT = 'officiating:root';
-const GAMES = 'officiating:games:a:0';
+const GAMES = 'officiating:games:1';
 
 const edited = (key: string, edit: (text: string) => string | null) => (records: Records) => {
   const { [key]: text = '', ...others } = storedEntries(records);
@@ -23,7 +23,7 @@ export const DAMAGES: Record<string, { apply: (records: Records) => Entries; rea
     apply: (records) => storedEntries({ ...records, games: [] }),
     reason: /game that is missing/,
   },
-  'a garbled root': { apply: edited(ROOT, () => '{"format":1,'), reason: /index data is garbled/ },
+  'a garbled root': { apply: edited(ROOT, () => '{"format":2,'), reason: /index data is garbled/ },
   'parts with no root': { apply: edited(ROOT, () => null), reason: /index is missing/ },
-  'a newer format': { apply: edited(ROOT, () => '{"format":2}'), reason: /newer version/ },
+  'a newer format': { apply: edited(ROOT, () => '{"format":3}'), reason: /newer version/ },
 };

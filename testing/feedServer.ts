@@ -41,17 +41,17 @@ export const easternZone = (name: string) =>
 
 /** One game a day from January 2027, in turn in UTC, in an IANA zone and in a zone that the file defines. */
 export function longCalendar(count: number, uidPrefix = 'game'): string {
-  const events = Array.from({ length: count }, (_, place) => {
-    const moment = new Date(Date.UTC(2027, 0, 1 + place) + (10 + (place % 9)) * HOUR_MS);
+  const events = Array.from({ length: count }, (_, index) => {
+    const moment = new Date(Date.UTC(2027, 0, 1 + index) + (10 + (index % 9)) * HOUR_MS);
     const stamp = moment.toISOString().replace(/[-:]|\..*/g, '');
     const starts = [`:${stamp}Z`, `;TZID=America/New_York:${stamp}`, `;TZID=Eastern Standard Time:${stamp}`];
     return eventOf(
-      `UID:${uidPrefix}-${place}@league.example`,
+      `UID:${uidPrefix}-${index}@league.example`,
       'DTSTAMP:20261201T120000Z',
-      `DTSTART${starts[place % starts.length]}`,
+      `DTSTART${starts[index % starts.length]}`,
       'DURATION:PT2H',
-      `SUMMARY:Visitors ${place % 17} at Hosts ${place % 13}`,
-      `LOCATION:Riverside Park\\, Field ${place % 5}`,
+      `SUMMARY:Visitors ${index % 17} at Hosts ${index % 13}`,
+      `LOCATION:Riverside Park\\, Field ${index % 5}`,
       'DESCRIPTION:Level: Varsity\\nPosition: Referee\\nArrive thirty minutes befo\r\n re the start.',
       'STATUS:CONFIRMED',
     );

@@ -8,7 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import { useToasts } from '@/shared/components/feedback/toastStore';
-import { useSession } from '@/state/persistence/session';
+import { useStorageStatus } from '@/state/persistence/storage';
 import { disk, File } from './jest/fileSystem';
 import { recordsIn, storedEntries } from './storedFormat';
 
@@ -33,7 +33,7 @@ export async function settle() {
 export async function launchOn(entries) {
   AsyncStorage.entries = { ...entries };
   useToasts.setState({}, true);
-  useSession.setState({ phase: 'loading' }, true);
+  useStorageStatus.setState({ phase: 'loading' }, true);
   render(<App />);
   await settle();
 }
@@ -61,7 +61,7 @@ export async function tap(...names) {
 
 export const tick = (name) => press(screen.getByRole('checkbox', { name }));
 
-export const openRow = (testID = 'game-row', place = 0) => press(screen.getAllByTestId(testID)[place]);
+export const openRow = (testID = 'game-row', index = 0) => press(screen.getAllByTestId(testID)[index]);
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 

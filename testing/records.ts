@@ -4,6 +4,7 @@ import { blankGame } from '@/domain/changes/games';
 import {
   NO_RECORDS,
   SUGGESTED_SETTINGS,
+  type Adjustment,
   type CrewMember,
   type Entitlement,
   type Expense,
@@ -37,6 +38,7 @@ export const aGame = (changes: Partial<Game> = {}): Game => ({
   awayTeam: 'Lincoln',
   fee: 6000,
   countsTowardFree: changes.status === 'completed',
+  postponedFrom: changes.status === 'postponed' ? (changes.startAt ?? daysFromNow(0)) : null,
   ...changes,
 });
 
@@ -50,6 +52,13 @@ export const aPayment = (game: Game, amount: number, changes: Partial<Payment> =
   batchId: null,
   ...changes,
 });
+
+export const anAdjustment = (
+  game: Game,
+  kind: Adjustment['kind'],
+  amount: number,
+  paymentId: string | null = null,
+): Adjustment => ({ id: nextId('adjustment'), gameId: game.id, kind, amount, note: '', paymentId });
 
 export const aTrip = (changes: Partial<Trip> = {}): Trip => ({
   id: nextId('trip'),
@@ -77,11 +86,11 @@ export const aReview = (game: Game, ratings = [4, 4, 4, 3, 3, 3], comment = ''):
   id: nextId('review'),
   gameId: game.id,
   sport: game.sport,
-  answers: sportOf(game.sport).questions.map(({ id, scope, text }, place) => ({
+  answers: sportOf(game.sport).questions.map(({ id, scope, text }, index) => ({
     questionId: id,
     scope,
     text,
-    rating: ratings[place] ?? 3,
+    rating: ratings[index] ?? 3,
     comment,
   })),
   overallNote: comment,

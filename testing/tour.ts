@@ -99,6 +99,7 @@ export function tourRecords(gameCount: number, seed?: number): Records {
         sport: 'soccer',
         lastFetchedAt: dawn,
         lastError: 'Feed unreachable',
+        importedUids: [],
       },
     ],
   };

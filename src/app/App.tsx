@@ -1,28 +1,23 @@
-import { EmptyState } from '@/shared/components/feedback/EmptyState';
-import { WhenLoaded } from '@/shared/components/feedback/WhenLoaded';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { RecoveryScreen } from '@/features/recovery';
 import { CrashBoundary } from '@/providers/CrashBoundary';
-import { NotSavedBanner } from '@/providers/NotSavedBanner';
 import { Roots } from '@/providers/Roots';
+import { StorageBanner } from '@/providers/StorageBanner';
 import { useLaunch } from '@/providers/useLaunch';
-import { useSession } from '@/state/persistence/session';
-import { laterCode } from './laterCode';
+import { EmptyState } from '@/shared/components/feedback/EmptyState';
+import { Scroll } from '@/shared/components/layout/Scroll';
+import { useStorageStatus } from '@/state/persistence/storage';
+import { afterLaunch } from './afterLaunch';
 import { forgetAddress } from './linking';
 import { RootStack } from './RootStack';
 
-function SessionScreens() {
-  const session = useSession();
-  if (session.phase === 'recovery') {
-    return (
-      <WhenLoaded part={laterCode}>
-        {({ RecoveryScreen }) => <RecoveryScreen trouble={session.trouble} />}
-      </WhenLoaded>
-    );
-  }
-  if (session.phase === 'lockedOut') {
+function Screens() {
+  const status = useStorageStatus();
+  if (status.phase === 'recovery')
+    return <RecoveryScreen trouble={status.trouble} salvage={status.salvage} />;
+  if (status.phase === 'lockedOut') {
     return (
       <Scroll>
-        <EmptyState icon="browsers-outline" title="Not available in this tab" advice={session.reason} />
+        <EmptyState icon="browsers-outline" title="Not available in this tab" advice={status.reason} />
       </Scroll>
     );
   }
@@ -30,11 +25,11 @@ function SessionScreens() {
 }
 
 export function App() {
-  const ready = useLaunch();
+  const ready = useLaunch(afterLaunch);
   return (
     <Roots>
-      <NotSavedBanner />
-      <CrashBoundary onRestart={forgetAddress}>{ready && <SessionScreens />}</CrashBoundary>
+      <StorageBanner />
+      <CrashBoundary onRestart={forgetAddress}>{ready && <Screens />}</CrashBoundary>
     </Roots>
   );
 }

@@ -1,15 +1,22 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { CostsScreen, ExpenseEditorScreen, TripEditorScreen } from '@/features/costs';
+import { CrewDetailScreen, CrewEditorScreen, CrewScreen } from '@/features/crew';
+import { ExportScreen } from '@/features/export';
+import { GameDetailScreen, GameEditorScreen, GamesScreen } from '@/features/games';
 import { HomeScreen, NeedsAttentionScreen } from '@/features/home';
-import { WhenLoaded } from '@/shared/components/feedback/WhenLoaded';
-import type { Routes, ScreenProps } from '@/shared/config/routes';
+import { ImportScreen } from '@/features/import';
+import { MoneyScreen, OtherSeasonsScreen, PayerScreen } from '@/features/money';
+import { OnboardingScreen } from '@/features/onboarding';
+import { PaymentsReceivedScreen, ReceiptDetailScreen, RecordPaymentScreen } from '@/features/payments';
+import { PerformanceScreen, ReviewDetailScreen, ReviewEditorScreen } from '@/features/reviews';
+import { SettingsScreen } from '@/features/settings';
+import { PaywallScreen } from '@/features/subscription';
+import type { Routes } from '@/shared/config/routes';
 import { useLessMotion } from '@/shared/hooks/useLessMotion';
 import { colors } from '@/shared/styles/theme';
 import { useRecords } from '@/state/recordsStore';
-import { laterCode, useWorkAfterLaunch } from './laterCode';
 import { linking } from './linking';
-import { LATER_ROUTES, type LaterRoute } from './routeNames';
 
 const Stack = createNativeStackNavigator<Routes>();
 const THEME = {
@@ -18,35 +25,42 @@ const THEME = {
 };
 const DOCUMENT_TITLE = { formatter: () => 'Officiating' };
 
-function LaterScreen(props: ScreenProps<LaterRoute | 'Onboarding'>) {
-  return (
-    <WhenLoaded part={laterCode}>
-      {(code) => {
-        // The navigator pairs each route with its own parameters, which one shared component cannot express.
-        const Screen = code[`${props.route.name}Screen`] as ComponentType<typeof props>;
-        return <Screen {...props} />;
-      }}
-    </WhenLoaded>
-  );
-}
-
+/** With `getComponent`, a screen's modules run when it is first opened, not at launch. */
 export function RootStack() {
   const onboarded = useRecords(({ settings }) => settings !== null);
   const animation = useLessMotion() ? 'none' : 'default';
-  useWorkAfterLaunch();
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {onboarded ? (
           <>
-            <Stack.Screen name="Home" component={HomeScreen} />
-            <Stack.Screen name="NeedsAttention" component={NeedsAttentionScreen} />
-            {LATER_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} component={LaterScreen} />
-            ))}
+            <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+            <Stack.Screen name="NeedsAttention" getComponent={() => NeedsAttentionScreen} />
+            <Stack.Screen name="Games" getComponent={() => GamesScreen} />
+            <Stack.Screen name="GameDetail" getComponent={() => GameDetailScreen} />
+            <Stack.Screen name="GameEditor" getComponent={() => GameEditorScreen} />
+            <Stack.Screen name="Money" getComponent={() => MoneyScreen} />
+            <Stack.Screen name="OtherSeasons" getComponent={() => OtherSeasonsScreen} />
+            <Stack.Screen name="Payer" getComponent={() => PayerScreen} />
+            <Stack.Screen name="RecordPayment" getComponent={() => RecordPaymentScreen} />
+            <Stack.Screen name="PaymentsReceived" getComponent={() => PaymentsReceivedScreen} />
+            <Stack.Screen name="ReceiptDetail" getComponent={() => ReceiptDetailScreen} />
+            <Stack.Screen name="Costs" getComponent={() => CostsScreen} />
+            <Stack.Screen name="TripEditor" getComponent={() => TripEditorScreen} />
+            <Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
+            <Stack.Screen name="Performance" getComponent={() => PerformanceScreen} />
+            <Stack.Screen name="ReviewDetail" getComponent={() => ReviewDetailScreen} />
+            <Stack.Screen name="ReviewEditor" getComponent={() => ReviewEditorScreen} />
+            <Stack.Screen name="Crew" getComponent={() => CrewScreen} />
+            <Stack.Screen name="CrewDetail" getComponent={() => CrewDetailScreen} />
+            <Stack.Screen name="CrewEditor" getComponent={() => CrewEditorScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={LaterScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

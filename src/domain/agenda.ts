@@ -1,28 +1,28 @@
-import type { Account } from './accounts';
+import type { GameBalance } from './balances';
 import { startOfDayMs } from './calendar';
 import type { Game } from './records';
 import { wasPlayed } from './status';
 
 export interface Gap {
-  account: Account;
+  gameBalance: GameBalance;
   missing: 'status' | 'fee';
 }
 
 export const lacksFee = (game: Game) => game.fee === 0 && !game.volunteer;
 
-export function nextThreeGames(accounts: Account[], today: string): Account[] {
+export function nextThreeGames(balances: GameBalance[], today: string): GameBalance[] {
   const from = startOfDayMs(today);
-  return accounts.filter(({ game, startMs }) => game.status === 'scheduled' && startMs >= from).slice(0, 3);
+  return balances.filter(({ game, startMs }) => game.status === 'scheduled' && startMs >= from).slice(0, 3);
 }
 
 /** Games whose money is unknown until the official adds something, newest first. */
-export function gapsIn(accounts: Account[], today: string): Gap[] {
+export function gapsIn(balances: GameBalance[], today: string): Gap[] {
   const from = startOfDayMs(today);
   const gaps: Gap[] = [];
-  for (const account of accounts) {
-    const { game, startMs } = account;
-    if (game.status === 'scheduled' && startMs < from) gaps.push({ account, missing: 'status' });
-    else if (wasPlayed(game.status) && lacksFee(game)) gaps.push({ account, missing: 'fee' });
+  for (const gameBalance of balances) {
+    const { game, startMs } = gameBalance;
+    if (game.status === 'scheduled' && startMs < from) gaps.push({ gameBalance, missing: 'status' });
+    else if (wasPlayed(game.status) && lacksFee(game)) gaps.push({ gameBalance, missing: 'fee' });
   }
   return gaps.reverse();
 }

@@ -1,11 +1,13 @@
+import pick from 'lodash/pick';
 import * as v from 'valibot';
 import { isInstant } from './calendar';
-import { checkRecords } from './checkRecords';
-import { NO_RECORDS, type Records } from './records';
+import { checkRecords, type Unchecked } from './checkRecords';
+import { COLLECTION_NAMES, NO_RECORDS, type Records } from './records';
 import { reasonFor, Refusal } from './refusal';
+import { upgradeFromVersion1 } from './upgrade';
 
 const BACKUP_KIND = 'officiating-backup';
-const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 2;
 const NOT_A_BACKUP = 'This file is not a backup from this app.';
 
 const header = v.object({ kind: v.literal(BACKUP_KIND), format: v.number() });
@@ -39,7 +41,8 @@ export function readBackup(text: string): Backup {
   }
   try {
     const { savedAt, records } = v.parse(body, file);
-    const checked = checkRecords({ ...records, entitlement: NO_RECORDS.entitlement });
+    const current: Unchecked = file.format === 1 ? upgradeFromVersion1(records) : records;
+    const checked = checkRecords({ ...pick(current, COLLECTION_NAMES), entitlement: NO_RECORDS.entitlement });
     if (!checked.settings) throw new Refusal('Its settings are missing.');
     return { savedAt, records: checked };
   } catch (error) {

@@ -1,5 +1,5 @@
-import { aGame } from '@testing/records';
-import { accountsOf } from './accounts';
+import { aGame, recordsWith } from '@testing/records';
+import { balancesOf } from './balances';
 import { gapsIn, nextThreeGames } from './agenda';
 import {
   calendarDateOf,
@@ -74,13 +74,15 @@ test('Home looks ahead from the start of today, and flags what is missing before
     on('postponed', 11, 9, { status: 'postponed' }),
     ...[12, 13, 14].map((day) => on(`on ${day}`, day, 9)),
   ];
-  const accounts = accountsOf(games, []);
-  expect(nextThreeGames(accounts, '2027-05-10').map(({ game }) => game.id)).toEqual([
+  const balances = balancesOf(recordsWith({ games }));
+  expect(nextThreeGames(balances, '2027-05-10').map(({ game }) => game.id)).toEqual([
     'this morning',
     'on 12',
     'on 13',
   ]);
-  expect(gapsIn(accounts, '2027-05-10').map(({ account, missing }) => [account.game.id, missing])).toEqual([
+  expect(
+    gapsIn(balances, '2027-05-10').map(({ gameBalance, missing }) => [gameBalance.game.id, missing]),
+  ).toEqual([
     ['yesterday', 'status'],
     ['no fee', 'fee'],
   ]);

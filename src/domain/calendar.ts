@@ -4,7 +4,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// Patterns alone, since every stored date is checked at launch. Date.parse is slower, and takes 31 February.
+// Patterns alone, since every loaded date is checked. Date.parse is slower, and takes 31 February.
 const MONTH_AND_DAY =
   '(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)';
 const LEAP_YEAR = '(?:[1-9]\\d(?:0[48]|[2468][048]|[13579][26])|(?:[2468][048]|[13579][26])00)';
@@ -13,6 +13,10 @@ const CLOCK = '(?:[01]\\d|2[0-3]):[0-5]\\d';
 const DATE = new RegExp(`^${DAY}$`);
 const INSTANT = new RegExp(`^${DAY}T${CLOCK}(?::[0-5]\\d(?:\\.\\d+)?)?(?:Z|[+-]${CLOCK})$`);
 const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** What can be entered. A date that an earlier version stored outside these still opens. */
+export const FIRST_DATE = '1900-01-01';
+export const LAST_DATE = '2199-12-31';
 
 export const isCalendarDate = (value: unknown) => typeof value === 'string' && DATE.test(value);
 

@@ -1,36 +1,83 @@
 import * as v from 'valibot';
-import { quickCheck } from './quickCheck';
-import { LIST_NAMES, recordsSchema, type Records } from './records';
+import {
+  COLLECTION_NAMES,
+  ENTRY_SCHEMAS,
+  LIST_NAMES,
+  type CollectionName,
+  type ListName,
+  type Records,
+} from './records';
 import { Refusal } from './refusal';
 
-const areRecords = quickCheck(recordsSchema);
+const FIRST_FAULT = { abortEarly: true };
 
-/** Returns the candidate as records, or refuses with the first thing wrong with it. */
-export function checkRecords(candidate: unknown): Records {
-  if (!areRecords(candidate)) throw new Refusal(firstFaultIn(candidate));
-  checkLinks(candidate);
-  return candidate;
-}
+export const isList = (name: CollectionName): name is ListName =>
+  name !== 'settings' && name !== 'entitlement';
 
-function firstFaultIn(candidate: unknown): string {
-  const path = v.safeParse(recordsSchema, candidate, { abortEarly: true }).issues?.[0].path ?? [];
-  const [collection = 'records', place, field] = path.map(({ key }) => key);
-  if (typeof place !== 'number') return `The ${collection} data is missing or invalid.`;
-  return `Entry ${place + 1} of ${collection} has a missing or invalid ${field ?? 'value'}.`;
-}
+export const isValidEntry = (name: CollectionName, entry: unknown) => v.is(ENTRY_SCHEMAS[name], entry);
 
-function checkLinks(records: Records) {
-  for (const name of LIST_NAMES) {
-    const ids = new Set(records[name].map(({ id }) => id));
-    if (ids.size < records[name].length) throw new Refusal(`Two entries of ${name} share one id.`);
-    if (name === 'games') checkOwners(records, ids);
-  }
+/** Refuses with what is wrong. `index` is where the entry stands in a stored list. */
+export function checkEntry(name: CollectionName, entry: unknown, index?: number) {
+  const { issues } = v.safeParse(ENTRY_SCHEMAS[name], entry, FIRST_FAULT);
+  if (!issues) return;
+  const which = index === undefined ? `The ${name} data` : `Entry ${index + 1} of ${name}`;
+  throw new Refusal(`${which} has a missing or invalid ${String(issues[0].path?.[0].key ?? 'value')}.`);
 }
 
 // Money on a missing game would drop out of every total unseen.
-function checkOwners(records: Records, gameIds: Set<string>) {
-  for (const name of ['payments', 'reviews'] as const) {
-    const place = records[name].findIndex(({ gameId }) => !gameIds.has(gameId));
-    if (place >= 0) throw new Refusal(`Entry ${place + 1} of ${name} belongs to a game that is missing.`);
+export const OWNERS = [
+  { list: 'payments', key: 'gameId', owners: 'games', owner: 'game' },
+  { list: 'adjustments', key: 'gameId', owners: 'games', owner: 'game' },
+  { list: 'adjustments', key: 'paymentId', owners: 'payments', owner: 'payment' },
+  { list: 'reviews', key: 'gameId', owners: 'games', owner: 'game' },
+] as const;
+
+export type Owned = Partial<Record<(typeof OWNERS)[number]['key'], string | null>>;
+
+const knownIds = new WeakMap<object, Set<string>>();
+
+export function idsOf(list: { id: string }[]): Set<string> {
+  const ids = knownIds.get(list) ?? new Set(list.map(({ id }) => id));
+  knownIds.set(list, ids);
+  return ids;
+}
+
+export const lacksOwner = (ownerId: string | null | undefined, ids: Set<string>) =>
+  typeof ownerId === 'string' && !ids.has(ownerId);
+
+/** Checks that ids are unique and that nothing has lost its owner. Lists shared with `checked` are skipped. */
+export function checkLinks(records: Records, checked?: Records) {
+  const changed = (name: ListName) => records[name] !== checked?.[name];
+  for (const name of LIST_NAMES.filter(changed)) {
+    if (idsOf(records[name]).size < records[name].length)
+      throw new Refusal(`Two entries of ${name} share one id.`);
   }
+  for (const { list, key, owners, owner } of OWNERS) {
+    if (!changed(list) && !changed(owners)) continue;
+    const ids = idsOf(records[owners]);
+    const index = records[list].findIndex((entry: Owned) => lacksOwner(entry[key], ids));
+    if (index >= 0) throw new Refusal(`Entry ${index + 1} of ${list} belongs to a ${owner} that is missing.`);
+  }
+}
+
+export type Unchecked = Partial<Record<CollectionName, unknown>>;
+
+/** Pauses after each entry, so that a caller can let taps through. */
+export function* checkStepByStep(candidate: Unchecked) {
+  for (const name of COLLECTION_NAMES) {
+    const collection = candidate[name];
+    if (!isList(name)) {
+      if (name === 'entitlement' || collection !== null) checkEntry(name, collection);
+    } else if (Array.isArray(collection)) {
+      for (let index = 0; index < collection.length; index++)
+        yield checkEntry(name, collection[index], index);
+    } else throw new Refusal(`The ${name} data is missing or invalid.`);
+  }
+  checkLinks(candidate as Records);
+}
+
+/** Returns the candidate as records, or refuses with the first thing wrong with it. */
+export function checkRecords(candidate: Unchecked): Records {
+  Array.from(checkStepByStep(candidate));
+  return candidate as Records;
 }

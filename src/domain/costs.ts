@@ -1,4 +1,4 @@
-import { sumOf } from './accounts';
+import { sumOf } from './sums';
 import { compareDates, monthNumberOfDate } from './calendar';
 import { milesDriven, tripValue } from './mileage';
 import type { Expense, Trip } from './records';

@@ -1,5 +1,6 @@
 import { DAY_MS } from './calendar';
 import type { Entitlement, Game } from './records';
+import { Refusal } from './refusal';
 
 export const FREE_GAMES = 5;
 const GRACE_MS = 7 * DAY_MS;
@@ -16,5 +17,13 @@ export const freeGamesSentence = (entitlement: Entitlement) =>
 export const isFirstCompletion = (saved: Game | undefined, game: Game) =>
   game.status === 'completed' && saved?.status !== 'completed' && !saved?.countsTowardFree;
 
-export const isPastFreeLimit = (entitlement: Entitlement, nowMs: number) =>
-  entitlement.freeGamesUsed >= FREE_GAMES && !hasPro(entitlement, nowMs);
+export class NeedsPro extends Refusal {}
+
+export function withFreeGamesUsed(entitlement: Entitlement, count: number, now: Date): Entitlement {
+  if (count === 0) return entitlement;
+  const freeGamesUsed = entitlement.freeGamesUsed + count;
+  if (freeGamesUsed > FREE_GAMES && !hasPro(entitlement, now.getTime())) {
+    throw new NeedsPro('Completing more games needs Pro.');
+  }
+  return { ...entitlement, freeGamesUsed };
+}

@@ -1,6 +1,6 @@
 // The rules of each kind of form field, declared once. Each turns typed text into a stored value.
 import * as v from 'valibot';
-import { isCalendarDate } from './calendar';
+import { FIRST_DATE, isCalendarDate, LAST_DATE } from './calendar';
 import { MAX_LINE_LENGTH, MAX_NOTES_LENGTH } from './limits';
 import { readCents, readMiles, readRateCents } from './numberText';
 import { SPORT_CODES } from './records';
@@ -29,7 +29,14 @@ const textInput = (limit: number) =>
 
 export const lineInput = textInput(MAX_LINE_LENGTH);
 export const notesInput = textInput(MAX_NOTES_LENGTH);
-export const dateInput = v.pipe(v.string(), v.check<string, string>(isCalendarDate, 'Choose a date.'));
+export const dateInput = v.pipe(
+  v.string(),
+  v.nonEmpty('Choose a date.'),
+  v.check(
+    (date) => isCalendarDate(date) && date >= FIRST_DATE && date <= LAST_DATE,
+    `Choose a date from ${parseInt(FIRST_DATE, 10)} to ${parseInt(LAST_DATE, 10)}.`,
+  ),
+);
 export const timeInput = v.pipe(v.string(), v.isoTime('Choose a time.'));
 export const sportsInput = v.array(v.picklist(SPORT_CODES));
 export const rateInput = numberInput(readRateCents);

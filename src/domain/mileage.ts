@@ -1,4 +1,4 @@
-import { sumOf } from './accounts';
+import { sumOf } from './sums';
 import type { Trip } from './records';
 
 type Distance = Pick<Trip, 'miles' | 'roundTrip'>;

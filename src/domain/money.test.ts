@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { aGame, aPayment } from '@testing/records';
-import { accountFor, accountsOf, earnedLostBy, standingOf } from './accounts';
+import { aGame, aPayment, recordsWith } from '@testing/records';
+import { balanceOf, balancesOf, earnedLostBy, standingOf } from './balances';
 import { debtorsIn, unpaidGamesOf } from './payers';
 import { paidByMethod, receiptsFor } from './receipts';
 import { GAME_STATUSES, PAY_METHODS } from './records';
@@ -20,19 +20,19 @@ test.each([
   ['canceled', 2500, { earned: 2500, outstanding: 0, upcoming: 0 }, 'notOwed'],
 ])('a %s $60 game paid %i cents', (status, paid, figures, standing) => {
   const game = aGame({ status });
-  const account = accountFor(game, paid ? [aPayment(game, paid)] : []);
-  expect(account).toMatchObject(figures);
-  expect(standingOf(account)).toBe(standing);
+  const gameBalance = balanceOf(game, paid ? [aPayment(game, paid)] : []);
+  expect(gameBalance).toMatchObject(figures);
+  expect(standingOf(gameBalance)).toBe(standing);
 });
 
 test('a game with no fee is not paid', () => {
-  expect(standingOf(accountFor(aGame({ fee: 0 }), []))).toBe('noFee');
-  expect(standingOf(accountFor(aGame({ fee: 0, volunteer: true }), []))).toBe('volunteer');
+  expect(standingOf(balanceOf(aGame({ fee: 0 }), []))).toBe('noFee');
+  expect(standingOf(balanceOf(aGame({ fee: 0, volunteer: true }), []))).toBe('volunteer');
 });
 
 test('two $60 games paid $80 and $0 leave $60 outstanding and $20 over', () => {
   const games = [aGame({ status: 'completed' }), aGame({ status: 'completed' })];
-  expect(totalsOf(accountsOf(games, [aPayment(games[0], 8000)]))).toMatchObject({
+  expect(totalsOf(balancesOf(recordsWith({ games, payments: [aPayment(games[0], 8000)] })))).toMatchObject({
     earned: 12000,
     paid: 8000,
     outstanding: 6000,
@@ -41,21 +41,23 @@ test('two $60 games paid $80 and $0 leave $60 outstanding and $20 over', () => {
 });
 
 test('reopening a game loses its earnings, and completing a suspended one does not', () => {
-  const account = accountFor(aGame({ status: 'suspended' }), []);
-  expect(earnedLostBy(account, 'scheduled')).toBe(6000);
-  expect(earnedLostBy(account, 'completed')).toBe(0);
+  const gameBalance = balanceOf(aGame({ status: 'suspended' }), []);
+  expect(earnedLostBy(gameBalance, 'scheduled')).toBe(6000);
+  expect(earnedLostBy(gameBalance, 'completed')).toBe(0);
 });
 
 test('a game and its payments belong to the season of its local start', () => {
   const lastNight = aGame({ status: 'completed', startAt: at(2026, 11, 31, 23, 30) });
   const firstMorning = aGame({ status: 'completed', startAt: at(2027, 0, 1, 0, 30), fee: 4500 });
-  const accounts = accountsOf(
-    [firstMorning, lastNight],
-    [aPayment(lastNight, 1000, { paidOn: '2027-01-15' })],
+  const balances = balancesOf(
+    recordsWith({
+      games: [firstMorning, lastNight],
+      payments: [aPayment(lastNight, 1000, { paidOn: '2027-01-15' })],
+    }),
   );
-  expect(totalsOf(inSeason(accounts, SEASON_2027))).toMatchObject({ earned: 4500, paid: 0 });
-  expect(earnedByMonth(accounts, SEASON_2027)[0].earned).toBe(4500);
-  expect(unpaidOutside(accounts, SEASON_2027).map(({ outstanding }) => outstanding)).toEqual([5000]);
+  expect(totalsOf(inSeason(balances, SEASON_2027))).toMatchObject({ earned: 4500, paid: 0 });
+  expect(earnedByMonth(balances, SEASON_2027)[0].earned).toBe(4500);
+  expect(unpaidOutside(balances, SEASON_2027).map(({ outstanding }) => outstanding)).toEqual([5000]);
 });
 
 test('totals equal a naive recount', () => {
@@ -79,13 +81,13 @@ test('totals equal a naive recount', () => {
       else naive.outstanding += Math.max(0, fee - received);
       if (['completed', 'suspended'].includes(status)) naive.earned += fee;
     }
-    const accounts = accountsOf(games, payments);
-    const totals = totalsOf(accounts);
+    const balances = balancesOf(recordsWith({ games, payments }));
+    const totals = totalsOf(balances);
     expect(totals).toMatchObject(naive);
     expect(totals.earned - totals.paid + totals.overpaid + totals.paidAhead + totals.owedAhead).toBe(
       totals.outstanding,
     );
-    expect(paidByMethod(accounts).reduce((sum, { amount }) => sum + amount, 0)).toBe(naive.paid);
+    expect(paidByMethod(balances).reduce((sum, { amount }) => sum + amount, 0)).toBe(naive.paid);
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
@@ -93,26 +95,28 @@ test('totals equal a naive recount', () => {
 test('payers match whatever their case, and are listed by amount owed', () => {
   const owed = (payer, day, fee = 6000) =>
     aGame({ status: 'completed', payer, fee, startAt: at(2027, 2, day, 22) });
-  const accounts = accountsOf(
-    [
-      owed(' metro', 1),
-      owed('Metro', 5),
-      owed('', 20, 500),
-      owed('__proto__', 20, 900),
-      aGame({ payer: 'Later' }),
-    ],
-    [],
+  const balances = balancesOf(
+    recordsWith({
+      games: [
+        owed(' metro', 1),
+        owed('Metro', 5),
+        owed('', 20, 500),
+        owed('__proto__', 20, 900),
+        aGame({ payer: 'Later' }),
+      ],
+      payments: [],
+    }),
   );
-  expect(debtorsIn(accounts, '2027-03-31')).toEqual([
+  expect(debtorsIn(balances, '2027-03-31')).toEqual([
     { name: 'Metro', owed: 12000, gameCount: 2, daysWaiting: 30 },
     { name: '__proto__', owed: 900, gameCount: 1, daysWaiting: 11 },
     { name: '', owed: 500, gameCount: 1, daysWaiting: 11 },
   ]);
-  expect(unpaidGamesOf(accounts, 'METRO ')).toHaveLength(2);
+  expect(unpaidGamesOf(balances, 'METRO ')).toHaveLength(2);
 });
 
 const claims = (count) =>
-  Array.from({ length: count }, (_, place) => ({ gameId: `${place}`, balance: 6000 }));
+  Array.from({ length: count }, (_, index) => ({ gameId: `${index}`, balance: 6000 }));
 const amounts = ({ shares }) => shares.map(({ amount }) => amount);
 
 test('a check fills games in order, and its excess goes on the last', () => {
@@ -150,7 +154,9 @@ test('a check that spans seasons shows once, with the season’s share', () => {
     aPayment(recent, 18_000, check),
     aPayment(recent, 100, { paidOn: '2027-04-01' }),
   ];
-  expect(receiptsFor(inSeason(accountsOf([old, recent], payments), SEASON_2027), payments)).toMatchObject([
+  expect(
+    receiptsFor(inSeason(balancesOf(recordsWith({ games: [old, recent], payments })), SEASON_2027), payments),
+  ).toMatchObject([
     { amount: 100, wholeAmount: 100 },
     { amount: 18_000, wholeAmount: 50_000, games: [recent] },
   ]);

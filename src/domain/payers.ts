@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
-import { isUnpaid, type Account } from './accounts';
+import { isUnpaid, type GameBalance } from './balances';
 import { calendarDateOf, daysBetween } from './calendar';
 import { totalOutstanding } from './totals';
 import { nameKey } from './wording';
@@ -15,14 +15,14 @@ export interface Debtor {
 
 export const payerLabel = (name: string) => name || 'No payer set';
 
-export function unpaidGamesOf(accounts: Account[], payer: string): Account[] {
+export function unpaidGamesOf(balances: GameBalance[], payer: string): GameBalance[] {
   const key = nameKey(payer);
-  return accounts.filter((account) => isUnpaid(account) && nameKey(account.game.payer) === key);
+  return balances.filter((gameBalance) => isUnpaid(gameBalance) && nameKey(gameBalance.game.payer) === key);
 }
 
 /** Who owes what across all the given games, largest debt first. */
-export function debtorsIn(accounts: Account[], today: string): Debtor[] {
-  const byPayer = groupBy(accounts.filter(isUnpaid), ({ game }) => nameKey(game.payer));
+export function debtorsIn(balances: GameBalance[], today: string): Debtor[] {
+  const byPayer = groupBy(balances.filter(isUnpaid), ({ game }) => nameKey(game.payer));
   const debtors = Object.values(byPayer).map((unpaid) => ({
     name: unpaid.at(-1)?.game.payer.trim() ?? '',
     owed: totalOutstanding(unpaid),

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import { totalPaid, type Account } from './accounts';
+import { type GameBalance } from './balances';
+import { totalAmount } from './sums';
 import { compareDates } from './calendar';
 import { PAY_METHODS, type Game, type Payment } from './records';
 
@@ -17,8 +18,8 @@ export const sharesOf = (payments: Payment[], batchId: string) =>
   payments.filter((payment) => payment.batchId === batchId);
 
 /** What was received for the given games, newest first. */
-export function receiptsFor(accounts: Account[], allPayments: Payment[]): Receipt[] {
-  const games = new Map(accounts.map(({ game }) => [game.id, game]));
+export function receiptsFor(balances: GameBalance[], allPayments: Payment[]): Receipt[] {
+  const games = new Map(balances.map(({ game }) => [game.id, game]));
   const receipts = new Map<string | Payment, Receipt>();
   for (const payment of allPayments) {
     const game = games.get(payment.gameId);
@@ -38,12 +39,12 @@ export function receiptsFor(accounts: Account[], allPayments: Payment[]): Receip
     .sort((a, b) => compareDates(b.lead.paidOn, a.lead.paidOn));
 }
 
-export function paidByMethod(accounts: Account[]) {
+export function paidByMethod(balances: GameBalance[]) {
   const byMethod = groupBy(
-    accounts.flatMap(({ payments }) => payments),
+    balances.flatMap(({ payments }) => payments),
     'method',
   );
-  return PAY_METHODS.map((method) => ({ method, amount: totalPaid(byMethod[method] ?? []) })).filter(
+  return PAY_METHODS.map((method) => ({ method, amount: totalAmount(byMethod[method] ?? []) })).filter(
     ({ amount }) => amount > 0,
   );
 }

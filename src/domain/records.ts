@@ -17,9 +17,10 @@ export const SPORT_CODES = [
 export const GAME_STATUSES = ['scheduled', 'completed', 'postponed', 'suspended', 'canceled'] as const;
 export const PAY_METHODS = ['cash', 'check', 'bank_transfer', 'payment_app', 'payroll', 'other'] as const;
 export const EXPENSE_KINDS = ['equipment', 'uniform', 'dues', 'training', 'meals', 'other'] as const;
+export const ADJUSTMENT_KINDS = ['travel', 'bonus', 'deduction', 'write_off', 'cancellation_fee'] as const;
 export const REVIEW_SCOPES = ['position', 'crew'] as const;
 
-// Single checks, since a pipe costs several steps a field and every record is checked at launch.
+// Single checks, since a pipe costs several steps a field and every loaded record is checked.
 const upTo = (max: number) =>
   v.custom<number>((value) => typeof value === 'number' && value >= 0 && value <= max);
 const wholeNumber = (min: number, max: number) =>
@@ -49,9 +50,13 @@ const game = v.object({
   payer: text,
   volunteer: v.boolean(),
   status: v.picklist(GAME_STATUSES),
+  /** The start that was called off, while the game is postponed. */
+  postponedFrom: v.nullable(instant),
   notes: text,
   source: v.picklist(['manual', 'feed', 'file']),
   externalUid: v.nullable(text),
+  /** What the feed or file last said, so that only the assigner's changes count as changes. */
+  lastSeen: v.nullable(v.object({ startAt: instant, location: text, title: text })),
   countsTowardFree: v.boolean(),
   createdAt: instant,
   updatedAt: instant,
@@ -64,7 +69,18 @@ const payment = v.object({
   paidOn: calendarDate,
   method: v.picklist(PAY_METHODS),
   note: text,
+  /** Ties together the shares of one receipt. */
   batchId: v.nullable(id),
+});
+
+const adjustment = v.object({
+  id,
+  gameId: id,
+  kind: v.picklist(ADJUSTMENT_KINDS),
+  amount: wholeNumber(1, MAX_CENTS),
+  note: text,
+  /** The payment that it was made with. It is another game's share when this game got none. */
+  paymentId: v.nullable(id),
 });
 
 const trip = v.object({
@@ -120,6 +136,7 @@ const feed = v.object({
   sport,
   lastFetchedAt: v.nullable(instant),
   lastError: v.nullable(text),
+  importedUids: v.array(text),
 });
 
 const settings = v.object({
@@ -129,7 +146,7 @@ const settings = v.object({
   defaultSports: v.array(sport),
 });
 
-export const entitlementSchema = v.object({
+const entitlement = v.object({
   isPro: v.boolean(),
   plan: v.nullable(v.picklist(['monthly', 'yearly'])),
   expiresAt: v.nullable(instant),
@@ -137,21 +154,23 @@ export const entitlementSchema = v.object({
   freeGamesUsed: wholeNumber(0, Number.MAX_SAFE_INTEGER),
 });
 
-export const recordsSchema = v.object({
-  games: v.array(game),
-  payments: v.array(payment),
-  mileage: v.array(trip),
-  expenses: v.array(expense),
-  reviews: v.array(review),
-  crew: v.array(crewMember),
-  feeds: v.array(feed),
-  settings: v.nullable(settings),
-  entitlement: entitlementSchema,
-});
+/** The schema of one entry of each collection. Saving, loading and restoring all check by these. */
+export const ENTRY_SCHEMAS = {
+  games: game,
+  payments: payment,
+  adjustments: adjustment,
+  mileage: trip,
+  expenses: expense,
+  reviews: review,
+  crew: crewMember,
+  feeds: feed,
+  settings,
+  entitlement,
+};
 
-export type Records = v.InferOutput<typeof recordsSchema>;
 export type Game = v.InferOutput<typeof game>;
 export type Payment = v.InferOutput<typeof payment>;
+export type Adjustment = v.InferOutput<typeof adjustment>;
 export type Trip = v.InferOutput<typeof trip>;
 export type Expense = v.InferOutput<typeof expense>;
 export type Answer = v.InferOutput<typeof answer>;
@@ -159,19 +178,37 @@ export type Review = v.InferOutput<typeof review>;
 export type CrewMember = v.InferOutput<typeof crewMember>;
 export type Feed = v.InferOutput<typeof feed>;
 export type Settings = v.InferOutput<typeof settings>;
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+export type Entitlement = v.InferOutput<typeof entitlement>;
 export type SportCode = Game['sport'];
 export type GameStatus = Game['status'];
 export type PayMethod = Payment['method'];
+export type AdjustmentKind = Adjustment['kind'];
 export type ReviewScope = Answer['scope'];
 
-export const LIST_NAMES = ['games', 'payments', 'mileage', 'expenses', 'reviews', 'crew', 'feeds'] as const;
+export const LIST_NAMES = [
+  'games',
+  'payments',
+  'adjustments',
+  'mileage',
+  'expenses',
+  'reviews',
+  'crew',
+  'feeds',
+] as const;
 export const COLLECTION_NAMES = [...LIST_NAMES, 'settings', 'entitlement'] as const;
+export type ListName = (typeof LIST_NAMES)[number];
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
+
+export type Records = { [Name in ListName]: v.InferOutput<(typeof ENTRY_SCHEMAS)[Name]>[] } & {
+  /** Null until Onboarding is done. */
+  settings: Settings | null;
+  entitlement: Entitlement;
+};
 
 export const NO_RECORDS: Records = {
   games: [],
   payments: [],
+  adjustments: [],
   mileage: [],
   expenses: [],
   reviews: [],
@@ -187,3 +224,5 @@ export const SUGGESTED_SETTINGS: Settings = {
   seasonStartMonth: 1,
   defaultSports: [],
 };
+
+export const holdsRecords = (records: Records) => LIST_NAMES.some((name) => records[name].length > 0);

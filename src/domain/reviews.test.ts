@@ -1,6 +1,6 @@
 import { career } from '@testing/career';
-import { aGame, aReview } from '@testing/records';
-import { accountsOf } from './accounts';
+import { aGame, aReview, recordsWith } from '@testing/records';
+import { balancesOf } from './balances';
 import { averagesBySport, ratingTrend, reviewedGames } from './reviews';
 
 test('position and crew are averaged apart, by the sport of the review', () => {
@@ -19,9 +19,9 @@ test('the review of a game back on the schedule is left out', () => {
   const games = [aGame(), aGame({ status: 'suspended' })];
   expect(
     reviewedGames(
-      accountsOf(games, []),
+      balancesOf(recordsWith({ games })),
       games.map((game) => aReview(game)),
-    ).map(({ account }) => account.game),
+    ).map(({ gameBalance }) => gameBalance.game),
   ).toEqual([games[1]]);
 });
 
@@ -31,7 +31,7 @@ test.each([
   [2500, 'quarter'],
 ])('the trend of %i games has one point per %s, oldest first', (count, per) => {
   const { games, reviews } = career(count);
-  const trend = ratingTrend(reviewedGames(accountsOf(games, []), reviews));
+  const trend = ratingTrend(reviewedGames(balancesOf(recordsWith({ games })), reviews));
   const starts = trend.points.map(({ startMs }) => startMs);
   expect(trend.per).toBe(per);
   expect(starts.length).toBeLessThanOrEqual(42);

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import meanBy from 'lodash/meanBy';
-import type { Account } from './accounts';
+import type { GameBalance } from './balances';
 import { SPORT_CODES, type Answer, type Game, type Review, type ReviewScope } from './records';
 import { sportOf } from './sports';
 import { wasPlayed } from './status';
@@ -8,7 +8,7 @@ import { wasPlayed } from './status';
 const MOST_POINTS = 24;
 
 export interface ReviewedGame {
-  account: Account;
+  gameBalance: GameBalance;
   review: Review;
 }
 
@@ -35,12 +35,12 @@ export function averageRating(reviews: Review[], scope?: ReviewScope): number {
 export const ratingText = (average: number) => `${average.toFixed(1)} of 5`;
 
 /** Oldest first. A review waits out of sight while its game is back on the schedule. */
-export function reviewedGames(accounts: Account[], reviews: Review[]): ReviewedGame[] {
+export function reviewedGames(balances: GameBalance[], reviews: Review[]): ReviewedGame[] {
   const byGame = new Map(reviews.map((review) => [review.gameId, review]));
   const reviewed: ReviewedGame[] = [];
-  for (const account of accounts) {
-    const review = byGame.get(account.game.id);
-    if (review && wasPlayed(account.game.status)) reviewed.push({ account, review });
+  for (const gameBalance of balances) {
+    const review = byGame.get(gameBalance.game.id);
+    if (review && wasPlayed(gameBalance.game.status)) reviewed.push({ gameBalance, review });
   }
   return reviewed;
 }
@@ -63,7 +63,7 @@ export function averagesBySport(reviews: Review[]) {
 function groupsOverTime(reviewed: ReviewedGame[]) {
   if (reviewed.length <= MOST_POINTS) return { per: 'game', groups: reviewed.map((one) => [one]) };
   const inSpansOf = (months: number) =>
-    Object.values(groupBy(reviewed, ({ account }) => Math.floor(account.month / months)));
+    Object.values(groupBy(reviewed, ({ gameBalance }) => Math.floor(gameBalance.month / months)));
   const monthly = inSpansOf(1);
   return monthly.length <= MOST_POINTS
     ? { per: 'month', groups: monthly }
@@ -74,7 +74,7 @@ function groupsOverTime(reviewed: ReviewedGame[]) {
 export function ratingTrend(reviewed: ReviewedGame[]) {
   const { per, groups } = groupsOverTime(reviewed);
   const points = groups.map((group) => ({
-    startMs: group[0]?.account.startMs ?? 0,
+    startMs: group[0]?.gameBalance.startMs ?? 0,
     average: averageRating(group.map(({ review }) => review)),
   }));
   return { per, points };

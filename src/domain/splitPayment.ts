@@ -1,4 +1,4 @@
-import { sumOf } from './accounts';
+import { sumOf } from './sums';
 
 export interface Claim {
   gameId: string;

@@ -1,4 +1,3 @@
-import { calendarDateOf } from './calendar';
 import { GAME_STATUSES, type Game, type GameStatus } from './records';
 
 const NEXT_STATUSES: Record<GameStatus, GameStatus[]> = {
@@ -25,5 +24,8 @@ export const NEW_DATE_NEEDED = 'A postponed game needs a new date.';
 
 export const needsNewDate = (from: GameStatus, to: GameStatus) => from === 'postponed' && to === 'scheduled';
 
-export const lacksNewDate = (saved: Game, status: GameStatus, date: string) =>
-  needsNewDate(saved.status, status) && date === calendarDateOf(new Date(saved.startAt));
+/** Clearing `postponedFrom` takes the postponement back, so the old start is accepted. */
+export const lacksNewDate = (saved: Game, { status, startAt, postponedFrom }: Game) =>
+  needsNewDate(saved.status, status) &&
+  postponedFrom !== null &&
+  Date.parse(startAt) === Date.parse(postponedFrom);

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type { Expense, Game, GameStatus, PayMethod } from './records';
 import { sportOf } from './sports';
 
@@ -32,10 +33,16 @@ export function gameTitle(game: Pick<Game, 'sport' | 'homeTeam' | 'awayTeam' | '
   return teams || game.assignmentLevel || `${sportOf(game.sport).name} game`;
 }
 
-export const counted = (count: number, one: string, many = `${one}s`) =>
+export const pluralize = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 
-export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+export const joinWithDots = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
 
-/** What two spellings of one name have in common: case and spacing aside. */
-export const nameKey = (name: string) => name.trim().replace(/\s+/g, ' ').toLowerCase();
+/** What two spellings of one name have in common: case, spacing, accents, full stops and apostrophes aside. */
+export const nameKey = memoize((name: string) =>
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s.'‘’‛ʼ`´′]/g, '')
+    .toLowerCase(),
+);

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
-import { Frame, Scroll } from '@/shared/components/layout/Frame';
+import { Frame } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { Button } from '@/shared/components/ui/Button';
-import { saveNow } from '@/state/persistence/session';
+import { saveNow, useStorageStatus } from '@/state/persistence/storage';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
@@ -23,8 +24,10 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 
 /** Restarts the screens alone: a full reload would drop changes that could not be saved yet. */
 export function CrashBoundary({ onRestart, children }: { onRestart?: () => void; children: ReactNode }) {
+  // A damaged record can break a screen before the check finds it. Recovery then takes over.
+  const phase = useStorageStatus((status) => status.phase);
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onError={saveNow} onReset={onRestart}>
+    <ErrorBoundary FallbackComponent={Crashed} onError={saveNow} onReset={onRestart} resetKeys={[phase]}>
       {children}
     </ErrorBoundary>
   );

@@ -5,7 +5,7 @@ export const useRecords = create<Records>(() => NO_RECORDS);
 
 export const currentRecords = () => useRecords.getState();
 
-/** One user action is one call, whatever collections it touches, so it is saved whole or not at all. */
-export const changeRecords = (change: (records: Records) => Records) => useRecords.setState(change, true);
+/** For the commit and for loading. Anything else changes the records through `commit`. */
+export const setRecords = (records: Records) => useRecords.setState(records, true);
 
 export const useSettings = () => useRecords(({ settings }) => settings ?? SUGGESTED_SETTINGS);

@@ -13,12 +13,14 @@ import {
 import { hasPro } from '../freeLimit';
 import { GAME_STATUSES } from '../records';
 import { sheetStatuses } from '../status';
+import { withGameRules } from './accept';
 import { withoutCrewMember } from './crew';
-import { withGame, withoutGame } from './games';
+import { withGames, withoutGames } from './games';
 import { withPayment } from './payments';
 import { emptied, restoredFrom, undoneTo } from './wholeLedger';
 
 const now = new Date();
+const withGame = (records, ...games) => withGameRules(records, withGames(records, games), now);
 const ALLOWED = {
   scheduled: 'scheduled completed postponed suspended canceled',
   postponed: 'scheduled postponed canceled',
@@ -32,7 +34,7 @@ test.each(GAME_STATUSES.flatMap((from) => GAME_STATUSES.map((to) => [from, to]))
   (from, status) => {
     const game = aGame({ status: from });
     const change = () =>
-      withGame(recordsWith({ games: [game] }), { ...game, status, startAt: daysFromNow(3) }, now);
+      withGame(recordsWith({ games: [game] }), { ...game, status, startAt: daysFromNow(3) });
     if (ALLOWED[from].includes(status)) expect(change().games[0].status).toBe(status);
     else expect(change).toThrow(/cannot be/);
   },
@@ -41,8 +43,8 @@ test.each(GAME_STATUSES.flatMap((from) => GAME_STATUSES.map((to) => [from, to]))
 test('the sheet does not reopen a completed game', () => expect(sheetStatuses('completed')).toEqual([]));
 
 test('a postponed game needs a new date', () => {
-  const game = aGame({ status: 'postponed' });
-  expect(() => withGame(recordsWith({ games: [game] }), { ...game, status: 'scheduled' }, now)).toThrow(
+  const game = aGame({ status: 'postponed', startAt: daysFromNow(-1) });
+  expect(() => withGame(recordsWith({ games: [game] }), { ...game, status: 'scheduled' })).toThrow(
     /new date/,
   );
 });
@@ -50,29 +52,33 @@ test('a postponed game needs a new date', () => {
 test('a sixth completion needs Pro, but a counted game and other edits never do', () => {
   const [fresh, counted] = [aGame(), aGame({ countsTowardFree: true })];
   const records = recordsWith({ games: [fresh, counted], entitlement: AT_FREE_LIMIT });
-  expect(() => withGame(records, { ...fresh, status: 'completed' }, now)).toThrow(/Pro/);
-  expect(() => withGame(records, aGame({ status: 'completed' }), now)).toThrow(/Pro/);
-  expect(withGame(records, { ...fresh, status: 'suspended' }, now).entitlement.freeGamesUsed).toBe(5);
-  expect(withGame(records, { ...counted, status: 'completed' }, now).entitlement.freeGamesUsed).toBe(5);
+  expect(() => withGame(records, { ...fresh, status: 'completed' })).toThrow(/Pro/);
+  expect(() => withGame(records, aGame({ status: 'completed' }))).toThrow(/Pro/);
+  expect(withGame(records, { ...fresh, status: 'suspended' }).entitlement.freeGamesUsed).toBe(5);
+  expect(withGame(records, { ...counted, status: 'completed' }).entitlement.freeGamesUsed).toBe(5);
   expect(
-    withGame(
-      { ...records, entitlement: { ...PRO, freeGamesUsed: 5 } },
-      { ...fresh, status: 'completed' },
-      now,
-    ).games[0].status,
+    withGame({ ...records, entitlement: { ...PRO, freeGamesUsed: 5 } }, { ...fresh, status: 'completed' })
+      .games[0].status,
   ).toBe('completed');
 });
 
-test('the free count never falls, and no game uses two slots', () => {
+test('several games are completed together or not at all', () => {
+  const games = [aGame(), aGame(), aGame()];
+  const records = recordsWith({ games, entitlement: { ...AT_FREE_LIMIT, freeGamesUsed: 3 } });
+  const completed = games.map((game) => ({ ...game, status: 'completed' }));
+  expect(() => withGame(records, ...completed)).toThrow(/Pro/);
+  expect(withGame(records, ...completed.slice(1)).entitlement.freeGamesUsed).toBe(5);
+});
+
+test('only Undo hands a free game back, and no game uses two slots', () => {
   const game = aGame();
   const before = recordsWith({ games: [game] });
-  const completed = withGame(before, { ...game, status: 'completed' }, now);
-  const undone = undoneTo(completed, before);
-  expect(undone.games).toEqual([{ ...game, countsTowardFree: true }]);
-  const again = withGame(undone, { ...game, status: 'completed' }, now);
+  const completed = withGame(before, { ...game, status: 'completed' });
+  expect(undoneTo(completed, before)).toEqual(before);
+  const again = withGame(withGame(completed, game), { ...game, status: 'completed' });
   for (const records of [
     again,
-    withoutGame(again, game.id),
+    withoutGames(again, [game.id]),
     emptied(again),
     restoredFrom(again, recordsWith()),
   ]) {
@@ -102,7 +108,7 @@ test('a deleted game takes its payments, mileage and review, and leaves its expe
     reviews: [aReview(game)],
     expenses: [expense],
   });
-  expect(withoutGame(records, game.id)).toEqual(recordsWith({ expenses: [{ ...expense, gameId: null }] }));
+  expect(withoutGames(records, [game.id])).toEqual(recordsWith({ expenses: [{ ...expense, gameId: null }] }));
 });
 
 test('a deleted crew member leaves no id behind', () => {

@@ -19,14 +19,13 @@ export interface ImportPlan {
 
 export const OVER_THE_CAP = `One import takes at most ${MAX_IMPORT_ROWS} games.`;
 
-/** Sets no status, so it can pass by `withGame`, whose search per game would make an import quadratic. */
 export function withImport(records: Records, plan: ImportPlan, newId: () => string, now: Date): Records {
   const { sport, source, additions, moves } = plan;
   if (additions.length + moves.length > MAX_IMPORT_ROWS) throw new Refusal(OVER_THE_CAP);
 
   const moveOf = new Map(moves.map((move) => [move.id, move]));
   const kept = records.games.map((game) =>
-    moveOf.has(game.id) ? { ...game, ...moveOf.get(game.id), updatedAt: now.toISOString() } : game,
+    moveOf.has(game.id) ? { ...game, ...moveOf.get(game.id) } : game,
   );
   const added = additions.map((fields) => ({
     ...blankGame(newId(), sport, fields.startAt, now),

@@ -5,9 +5,16 @@ interface Identified {
 export const byId = <Item extends Identified>(items: Item[], id: string | null | undefined) =>
   items.find((item) => item.id === id);
 
-/** Saving twice under one id, as a double tap does, leaves one record. */
-export const upsert = <Item extends Identified>(items: Item[], item: Item) =>
-  byId(items, item.id) ? items.map((kept) => (kept.id === item.id ? item : kept)) : [...items, item];
+/** Each item replaces the one with its id, or goes last. Saving twice, as a double tap does, leaves one. */
+export function upsert<Item extends Identified>(items: Item[], saved: Item[]): Item[] {
+  if (saved.length === 0) return items;
+  const waiting = new Map(saved.map((item) => [item.id, item]));
+  const replaced = items.map((item) => {
+    const newer = waiting.get(item.id);
+    return newer && waiting.delete(item.id) ? newer : item;
+  });
+  return replaced.concat([...waiting.values()]);
+}
 
 // Both return the same list when nothing matches, which spares it a save.
 
@@ -16,3 +23,18 @@ export const without = <Item>(items: Item[], matches: (item: Item) => boolean) =
 
 export const amend = <Item>(items: Item[], matches: (item: Item) => boolean, change: (item: Item) => Item) =>
   items.some(matches) ? items.map((item) => (matches(item) ? change(item) : item)) : items;
+
+/** The stretch of each list between the items that both start and end with. */
+export function differingStretch<Item>(before: Item[], after: Item[]) {
+  const shorter = Math.min(before.length, after.length);
+  let start = 0;
+  let tail = 0;
+  while (start < shorter && before[start] === after[start]) start++;
+  while (start + tail < shorter && before[before.length - 1 - tail] === after[after.length - 1 - tail])
+    tail++;
+  return {
+    start,
+    before: before.slice(start, before.length - tail),
+    after: after.slice(start, after.length - tail),
+  };
+}

@@ -1,15 +1,10 @@
 import type { Payment, Records } from '../records';
-import { Refusal } from '../refusal';
 import type { Share } from '../splitPayment';
-import { amend, byId, upsert, without } from './lists';
+import { amend, upsert } from './lists';
 
 export type PaymentDetails = Pick<Payment, 'paidOn' | 'method' | 'note'>;
 
-function requireGame({ games }: Records, gameId: string) {
-  if (!byId(games, gameId)) throw new Refusal('That game no longer exists.');
-}
-
-export function withCheckDetails(records: Records, batchId: string, details: PaymentDetails): Records {
+export function withReceiptDetails(records: Records, batchId: string, details: PaymentDetails): Records {
   const { paidOn, method, note } = details;
   const payments = amend(
     records.payments,
@@ -19,14 +14,13 @@ export function withCheckDetails(records: Records, batchId: string, details: Pay
   return { ...records, payments };
 }
 
-/** The date, method and note of one share belong to its whole check. */
+/** The date, method and note of one share belong to its whole receipt. */
 export function withPayment(records: Records, payment: Payment): Records {
-  requireGame(records, payment.gameId);
-  const changed = { ...records, payments: upsert(records.payments, payment) };
-  return payment.batchId === null ? changed : withCheckDetails(changed, payment.batchId, payment);
+  const changed = { ...records, payments: upsert(records.payments, [payment]) };
+  return payment.batchId === null ? changed : withReceiptDetails(changed, payment.batchId, payment);
 }
 
-export function withCheck(
+export function withReceipt(
   records: Records,
   batchId: string,
   shares: Share[],
@@ -34,19 +28,29 @@ export function withCheck(
 ): Records {
   const { paidOn, method, note } = details;
   const paying = shares.filter(({ amount }) => amount > 0);
-  const payments = paying.map(({ gameId, amount }, place): Payment => {
-    requireGame(records, gameId);
-    return { id: `${batchId}-${place}`, gameId, amount, paidOn, method, note, batchId };
+  const payments = paying.map(({ gameId, amount }, index): Payment => {
+    return { id: `${batchId}-${index}`, gameId, amount, paidOn, method, note, batchId };
   });
-  return { ...records, payments: [...withoutCheck(records, batchId).payments, ...payments] };
+  return { ...records, payments: [...withoutReceipt(records, batchId).payments, ...payments] };
 }
 
-export const withoutPayment = (records: Records, id: string): Records => ({
-  ...records,
-  payments: without(records.payments, (payment) => payment.id === id),
-});
+/** A payment takes its adjustments along, except those of other games, which pass to another share. */
+export function withoutPayments(records: Records, matches: (payment: Payment) => boolean): Records {
+  const gone = new Map(records.payments.filter(matches).map((payment) => [payment.id, payment]));
+  if (gone.size === 0) return records;
+  const payments = records.payments.filter(({ id }) => !gone.has(id));
+  const heirs = new Map(payments.flatMap(({ batchId, id }) => (batchId === null ? [] : [[batchId, id]])));
+  const adjustments = records.adjustments.flatMap((adjustment) => {
+    const owner = gone.get(adjustment.paymentId ?? '');
+    if (!owner) return adjustment;
+    const heir = owner.gameId !== adjustment.gameId && heirs.get(owner.batchId ?? '');
+    return heir ? { ...adjustment, paymentId: heir } : [];
+  });
+  return { ...records, payments, adjustments };
+}
 
-export const withoutCheck = (records: Records, batchId: string): Records => ({
-  ...records,
-  payments: without(records.payments, (payment) => payment.batchId === batchId),
-});
+export const withoutPayment = (records: Records, id: string) =>
+  withoutPayments(records, (payment) => payment.id === id);
+
+export const withoutReceipt = (records: Records, batchId: string) =>
+  withoutPayments(records, (payment) => payment.batchId === batchId);

@@ -4,7 +4,7 @@ import { spreadsheetText } from './utils/spreadsheetText';
 import { TABLES, yearsIn } from './utils/tables';
 
 const csv = (name, records, year = 'all', decimalMark = '.') =>
-  spreadsheetText(TABLES[name](records, year), decimalMark, Papa.unparse);
+  spreadsheetText(TABLES[name](records, year), decimalMark);
 const rowsOf = (text) => Papa.parse(text, { header: true }).data;
 
 test('text stays text, with its accents, also in a cell of several lines', () => {

@@ -21,6 +21,7 @@ const FEED = {
   sport: 'lacrosse',
   lastFetchedAt: null,
   lastError: null,
+  importedUids: [],
 };
 const knownGame = (changes = {}) => aGame({ startAt: '2027-04-10T14:00:00.000Z', ...changes });
 const tick = (name) => screen.getByRole('checkbox', { name });
@@ -60,7 +61,9 @@ test('acceptance 10: a refresh offline says so, changes no games and can be retr
   await tap('Retry refresh', 'Import 2 games');
   expect(get).toHaveBeenLastCalledWith('https://league.example/secret.ics', expect.anything());
   expect(stored().games[2]).toMatchObject({ sport: 'lacrosse', source: 'feed' });
-  expect(stored().feeds).toMatchObject([{ lastError: null, lastFetchedAt: expect.any(String) }]);
+  expect(stored().feeds).toMatchObject([
+    { lastError: null, importedUids: [], lastFetchedAt: expect.any(String) },
+  ]);
 });
 
 test('a feed is checked, saved once, stopped and removed', async () => {
@@ -77,7 +80,9 @@ test('a feed is checked, saved once, stopped and removed', async () => {
     expect(screen.getByText(/Fetching the feed/)).toBeOnTheScreen();
     await tap('Stop');
   }
-  expect(stored().feeds).toMatchObject([{ url: FEED.url, sport: 'baseball', lastError: null }]);
+  expect(stored().feeds).toMatchObject([
+    { url: FEED.url, sport: 'baseball', lastError: null, importedUids: [] },
+  ]);
   await tap('Remove league.example');
   expect(stored().feeds).toEqual([]);
 });

@@ -1,4 +1,4 @@
-export { CheckDetailScreen } from './components/CheckDetailScreen';
+export { ReceiptDetailScreen } from './components/ReceiptDetailScreen';
 export { GamePayments } from './components/GamePayments';
 export { PaymentSheet } from './components/PaymentSheet';
 export { PaymentsReceivedScreen } from './components/PaymentsReceivedScreen';

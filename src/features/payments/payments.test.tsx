@@ -62,8 +62,8 @@ test('a payment can be edited, and deleted with Undo', async () => {
 });
 
 test('a $500 check for nine $60 games leaves $40, and deleting it restores $540', async () => {
-  const games = Array.from({ length: 9 }, (_, place) =>
-    aGame({ status: 'completed', payer: 'Metro', startAt: daysFromNow(-place / 1e5) }),
+  const games = Array.from({ length: 9 }, (_, index) =>
+    aGame({ status: 'completed', payer: 'Metro', startAt: daysFromNow(-index / 1e5) }),
   );
   await launch(recordsWith({ games }));
   await tap('Money');

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { career } from '@testing/career';
 import { DAMAGES } from '@testing/damages';
 import { disk, File } from '@testing/jest/fileSystem';
 import {
@@ -17,15 +18,27 @@ import {
   tap,
   type,
 } from '@testing/phone';
-import { aGame, aPayment, PRO, recordsWith } from '@testing/records';
+import { aGame, anExpense, aPayment, PRO, recordsWith } from '@testing/records';
+import { format1Entries, storedEntries } from '@testing/storedFormat';
 import { App } from '@/app/App';
+import { backupText } from '@/domain/backup';
 import { DAY_MS } from '@/domain/calendar';
-import { keepSafetyCopy } from '@/state/persistence/session';
+import { keepSafetyCopy } from '@/state/persistence/storage';
 import { useRecords } from '@/state/recordsStore';
 
 const game = aGame();
 const records = recordsWith({ games: [game], payments: [aPayment(game, 2500)], entitlement: PRO });
 const safetyCopies = () => [...disk.keys()].filter((uri) => uri.startsWith('document/'));
+
+async function payTheRest() {
+  await openRow();
+  await tap('Add payment', 'Save payment');
+}
+
+async function restoreFile(text) {
+  putInPicker(text);
+  await tap('Restore a backup', 'Restore');
+}
 
 async function eraseWith(label) {
   await tap(label);
@@ -99,20 +112,23 @@ test('when storage vanishes, the safety copy is offered and restores the records
   expect(stored()).toMatchObject({ games: records.games, payments: records.payments });
 });
 
-test('the safety copy is replaced once a day, and a failed write leaves the old one', async () => {
+test('the safety copy is replaced once a day, and one that fails or reads back wrong leaves the old one', async () => {
   await launch(records);
+  await payTheRest();
   const [first] = safetyCopies();
   const write = jest.spyOn(File.prototype, 'write');
-  keepSafetyCopy();
+  await keepSafetyCopy('daily');
   expect(write).not.toHaveBeenCalled();
 
   jest.setSystemTime(Date.now() + 2 * DAY_MS);
   write.mockImplementationOnce(() => {
     throw new Error('Disk full');
   });
-  keepSafetyCopy();
+  await keepSafetyCopy('daily');
+  jest.spyOn(File.prototype, 'text').mockResolvedValueOnce('{"cut short');
+  await keepSafetyCopy('daily');
   expect(safetyCopies()).toEqual([first]);
-  keepSafetyCopy();
+  await keepSafetyCopy('daily');
   expect(safetyCopies()).toHaveLength(1);
   expect(safetyCopies()).not.toContain(first);
 });
@@ -132,6 +148,96 @@ test('backup, Delete all data and restore give equal records; a cut file changes
   await tap('Restore a backup');
   expect(screen.getByText(/holds 1 game, 1 payment/)).toBeOnTheScreen();
   await tap('Restore');
+  expect(stored()).toEqual(records);
+});
+
+test('a store and a safety copy from version 1.0.0 both open', async () => {
+  const copy = backupText(records, new Date()).replace('"format":2', '"format":1');
+  await launchOn(format1Entries(records));
+  await payTheRest();
+  expect(stored()).toMatchObject({ games: records.games, payments: [{ amount: 2500 }, { amount: 3500 }] });
+
+  disk.clear();
+  new File('document/safety-copy/2026-12-30.json').write(copy);
+  AsyncStorage.entries = {};
+  await relaunch();
+  await tap('Restore the safety copy of Dec 30, 2026', 'Restore');
+  expect(screen.getByTestId('home-outstanding')).toHaveTextContent('$35.00');
+});
+
+test('Open what can be read says what is kept and lost, and the raw data can still be saved and restored', async () => {
+  const damaged = {
+    ...storedEntries({ ...records, expenses: [anExpense()] }),
+    'officiating:expenses:1': '#',
+  };
+  await launchOn(damaged);
+  await tap('Open what can be read');
+  expect(screen.getByText(/Kept: 1 game, 1 payment.\s+Lost: all expenses/)).toBeOnTheScreen();
+  await tap('Open');
+  await relaunch();
+  expect(screen.getByTestId('home-outstanding')).toHaveTextContent('$35.00');
+
+  await tap('Settings', /Save the raw data set aside/);
+  const rawData = await lastSharedText();
+  expect(JSON.parse(rawData)).toEqual(damaged);
+  await eraseWith('Delete all data');
+  putInPicker(rawData);
+  await tap('Restore a backup', 'Open');
+  expect(stored()).toMatchObject({ games: records.games, payments: records.payments });
+});
+
+test('a record that breaks a screen before the check finds it still ends in recovery', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await launch({ ...records, games: [game, aGame({ sport: 'unknown' })] });
+  await tap('Open what can be read', 'Open');
+  expect(stored().games).toEqual([game]);
+});
+
+test.each([
+  ['Start over', () => eraseWith('Start over')],
+  ['a restore', () => restoreFile(backupText(records, new Date()))],
+])('with a damaged root, Pro survives %s', async (_way, leave) => {
+  await launchOn(DAMAGES['a garbled root'].apply(records));
+  await leave();
+  expect(stored().entitlement).toEqual(PRO);
+});
+
+test('a wrong restore can be undone at once, or from Settings days later', async () => {
+  const [mine, wrong] = [career(250), backupText(career(3), new Date())];
+  await launch(mine);
+  await tap('Settings');
+  await restoreFile(wrong);
+  expect(stored().games).toHaveLength(3);
+  await tap('Undo');
+  expect(stored().games).toEqual(mine.games);
+
+  await tap('Settings');
+  await restoreFile(wrong);
+  jest.setSystemTime(Date.now() + 2 * DAY_MS);
+  await relaunch();
+  await tap('Settings', /Bring back the records from before the restore/, 'Restore');
+  expect(stored().games).toEqual(mine.games);
+});
+
+test('the safety copy follows a restore at once', async () => {
+  await launch(recordsWith());
+  await tap('Settings');
+  await restoreFile(backupText(career(250), new Date()));
+  AsyncStorage.entries = {};
+  await relaunch();
+  await tap(/Restore the safety copy of/, 'Restore');
+  expect(stored().games).toHaveLength(250);
+});
+
+test('when writes fail, Delete all data says that nothing was deleted', async () => {
+  await launch(records);
+  await tap('Settings');
+  const setItem = jest.spyOn(AsyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+  await eraseWith('Delete all data');
+  expect(screen.getByText(/Nothing was deleted/)).toBeOnTheScreen();
+  expect(safetyCopies()).toHaveLength(1);
+  setItem.mockRestore();
+  await relaunch();
   expect(stored()).toEqual(records);
 });
 

@@ -1,3 +1,3 @@
 export { PaywallScreen } from './components/PaywallScreen';
-export { isGated, useFreeLimitGate } from './hooks/useFreeLimitGate';
+export { useFreeLimitGate } from './hooks/useFreeLimitGate';
 export { refreshEntitlement } from './services/subscription';

@@ -13,7 +13,7 @@ export type Routes = {
   Payer: { payer: string };
   RecordPayment: { payer: string };
   PaymentsReceived: { season: string };
-  CheckDetail: { batchId: string };
+  ReceiptDetail: { batchId: string };
   Costs: undefined;
   TripEditor: { tripId?: string; gameId?: string } | undefined;
   ExpenseEditor: { expenseId?: string } | undefined;

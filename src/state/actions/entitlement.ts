@@ -1,12 +1,12 @@
 import type { Entitlement } from '@/domain/records';
-import { changeRecords } from '../recordsStore';
+import { commit } from '../commit';
 
 export const saveVerifiedStatus = ({
   isPro,
   plan,
   expiresAt,
 }: Pick<Entitlement, 'isPro' | 'plan' | 'expiresAt'>) =>
-  changeRecords((records) => ({
+  commit((records) => ({
     ...records,
     entitlement: { ...records.entitlement, isPro, plan, expiresAt, lastVerifiedAt: new Date().toISOString() },
   }));

@@ -1,9 +1,9 @@
-import { withGame, withoutGame } from '@/domain/changes/games';
+import { withGames, withoutGames } from '@/domain/changes/games';
 import type { Game } from '@/domain/records';
-import { changeRecords } from '../recordsStore';
-import { changeWithUndo } from '../undo';
+import { commit } from '../commit';
 
-export const saveGame = (game: Game) => changeRecords((records) => withGame(records, game, new Date()));
+export const saveGame = (game: Game) =>
+  commit((records) => withGames(records, [game]), { message: 'Game saved' });
 
 export const deleteGame = (id: string) =>
-  changeWithUndo('Game deleted', (records) => withoutGame(records, id));
+  commit((records) => withoutGames(records, [id]), { message: 'Game deleted' });

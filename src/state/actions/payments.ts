@@ -1,34 +1,34 @@
-import { withGame } from '@/domain/changes/games';
+import { withGames } from '@/domain/changes/games';
 import {
-  withCheck,
-  withCheckDetails,
-  withoutCheck,
+  withReceipt,
+  withReceiptDetails,
+  withoutReceipt,
   withoutPayment,
   withPayment,
   type PaymentDetails,
 } from '@/domain/changes/payments';
 import type { Game, Payment } from '@/domain/records';
 import type { Share } from '@/domain/splitPayment';
-import { changeWithUndo } from '../undo';
+import { commit } from '../commit';
 
 const SAVED = 'Payment saved';
 
 export const savePayment = (payment: Payment) =>
-  changeWithUndo(SAVED, (records) => withPayment(records, payment));
+  commit((records) => withPayment(records, payment), { message: SAVED });
 
 export const saveGameWithPayment = (game: Game, payment: Payment) =>
-  changeWithUndo('Game and payment saved', (records) =>
-    withPayment(withGame(records, game, new Date()), payment),
-  );
+  commit((records) => withPayment(withGames(records, [game]), payment), {
+    message: 'Game and payment saved',
+  });
 
-export const saveCheck = (batchId: string, shares: Share[], details: PaymentDetails) =>
-  changeWithUndo(SAVED, (records) => withCheck(records, batchId, shares, details));
+export const saveReceipt = (batchId: string, shares: Share[], details: PaymentDetails) =>
+  commit((records) => withReceipt(records, batchId, shares, details), { message: SAVED });
 
-export const saveCheckDetails = (batchId: string, details: PaymentDetails) =>
-  changeWithUndo(SAVED, (records) => withCheckDetails(records, batchId, details));
+export const saveReceiptDetails = (batchId: string, details: PaymentDetails) =>
+  commit((records) => withReceiptDetails(records, batchId, details), { message: SAVED });
 
 export const deletePayment = (id: string) =>
-  changeWithUndo('Payment deleted', (records) => withoutPayment(records, id));
+  commit((records) => withoutPayment(records, id), { message: 'Payment deleted' });
 
-export const deleteCheck = (batchId: string) =>
-  changeWithUndo('Payment deleted', (records) => withoutCheck(records, batchId));
+export const deleteReceipt = (batchId: string) =>
+  commit((records) => withoutReceipt(records, batchId), { message: 'Payment deleted' });

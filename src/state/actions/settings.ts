@@ -1,8 +1,9 @@
-import { SUGGESTED_SETTINGS, type Settings } from '@/domain/records';
-import { changeRecords } from '../recordsStore';
+import type { Settings } from '@/domain/records';
+import { commit } from '../commit';
+import { currentRecords } from '../recordsStore';
 
-export const saveSettings = (changes: Partial<Settings>) =>
-  changeRecords((records) => ({
-    ...records,
-    settings: { ...(records.settings ?? SUGGESTED_SETTINGS), ...changes },
-  }));
+/** The first settings offer no Undo: there is nothing to go back to. */
+export const saveSettings = (settings: Settings) =>
+  commit((records) => ({ ...records, settings }), {
+    message: currentRecords().settings ? 'Settings saved' : undefined,
+  });

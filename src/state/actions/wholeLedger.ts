@@ -1,14 +1,56 @@
 import { emptied, restoredFrom } from '@/domain/changes/wholeLedger';
-import type { Records } from '@/domain/records';
+import { holdsRecords, type Records } from '@/domain/records';
+import { Refusal } from '@/domain/refusal';
+import { showToast } from '@/shared/components/feedback/toastStore';
 import { clearCachedFiles } from '@/shared/services/files';
-import { replaceRecords } from '../persistence/session';
-import { removeSafetyCopies } from '../persistence/safetyCopy';
+import { commit } from '../commit';
+import { keepBackup, keepText } from '../persistence/copies';
+import { resetSafetyCopy } from '../persistence/safetyCopy';
+import { clearShelves } from '../persistence/shelf';
+import {
+  keepSafetyCopySoon,
+  leaveRecovery,
+  overwriteRecords,
+  rawStoredData,
+  useStorageStatus,
+} from '../persistence/storage';
+import { currentRecords } from '../recordsStore';
 
-export const restoreBackup = (backup: Records) => replaceRecords((current) => restoredFrom(current, backup));
+async function setAsideWhatIsReplaced() {
+  const status = useStorageStatus.getState();
+  if (status.phase === 'recovery') {
+    if (status.trouble.kind !== 'vanished') await keepText('raw-data', await rawStoredData());
+  } else if (holdsRecords(currentRecords())) await keepBackup('before-restore', currentRecords());
+}
 
-export function deleteAllData() {
-  // The copies go first: one that outlived the records would be offered back at the next launch.
-  removeSafetyCopies();
-  clearCachedFiles();
-  replaceRecords(emptied);
+/** Rejects with a `Refusal`, and nothing changed, if what it replaces cannot be set aside first. */
+export async function restoreRecords(restored: Records) {
+  await setAsideWhatIsReplaced().catch(() => {
+    throw new Refusal(
+      'What is on this device could not be set aside first, so nothing was changed. Free some space and try again.',
+    );
+  });
+  const canGoBack = currentRecords().settings !== null;
+  commit((current) => restoredFrom(current, restored), {
+    restores: true,
+    onApplied: keepSafetyCopySoon,
+    message: canGoBack ? 'Backup restored' : undefined,
+  });
+  leaveRecovery();
+}
+
+/** Rejects with a `Refusal` if nothing was deleted. */
+export async function deleteAllData() {
+  await overwriteRecords(emptied(currentRecords())).catch(() => {
+    throw new Refusal('Nothing was deleted, because the device’s storage could not be written. Try again.');
+  });
+  try {
+    await resetSafetyCopy();
+    await clearShelves();
+    clearCachedFiles();
+  } catch {
+    showToast(
+      'Your records are deleted, but not the app’s copies of them. Delete all data again in Settings.',
+    );
+  }
 }

@@ -4,14 +4,15 @@ import type { Records } from '@/domain/records';
 export interface Autosave {
   /** Saves now; resolves once the latest state is saved or has failed to save. */
   flush(): Promise<void>;
-  stop(): void;
+  /** Resolves once no save is under way. */
+  stop(): Promise<void>;
 }
 
-/** Saves after each change: one save at a time, always of the latest state. */
+/** Saves at the start and after each change: one save at a time, always of the latest state. */
 export function startAutosave(
   records: StoreApi<Records>,
   write: (records: Records) => Promise<void>,
-  report: (outcome: 'saved' | 'failed') => void,
+  report: (outcome: 'saved' | 'failed', records: Records) => void,
 ): Autosave {
   let queue = Promise.resolve();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -20,12 +21,13 @@ export function startAutosave(
   async function saveLatest() {
     if (!unsaved) return;
     unsaved = false;
+    const latest = records.getState();
     try {
-      await write(records.getState());
-      report('saved');
+      await write(latest);
+      report('saved', latest);
     } catch {
       unsaved = true;
-      report('failed');
+      report('failed', latest);
     }
   }
 
@@ -35,18 +37,22 @@ export function startAutosave(
     return queue;
   }
 
-  const unsubscribe = records.subscribe(() => {
+  function saveSoon() {
     unsaved = true;
     clearTimeout(timer);
     // The screen answers the tap first.
     timer = setTimeout(flush, 0);
-  });
+  }
+
+  const unsubscribe = records.subscribe(saveSoon);
+  saveSoon();
 
   return {
     flush,
     stop() {
       unsubscribe();
       clearTimeout(timer);
+      return queue;
     },
   };
 }

@@ -1,97 +1,70 @@
-import * as v from 'valibot';
-import { checkRecords } from '@/domain/checkRecords';
-import {
-  COLLECTION_NAMES,
-  entitlementSchema,
-  NO_RECORDS,
-  type CollectionName,
-  type Entitlement,
-  type Records,
-} from '@/domain/records';
-import { reasonFor, Refusal } from '@/domain/refusal';
-import { FORMAT, partKey, ROOT_KEY, rootSchema, storedKeys, type KeyValueStore, type Root } from './format';
+// Loading never writes.
+import { checkEntry, checkRecords, checkStepByStep } from '@/domain/checkRecords';
+import { COLLECTION_NAMES, type Records } from '@/domain/records';
+import { reasonFor } from '@/domain/refusal';
+import { salvage, type Salvage } from '@/domain/salvage';
+import { isDoc, partsOf } from './format';
+import type { ReadableStore } from './keyValueStore';
+import { collectionsIn, entriesIn, forEachCollection, type Layout } from './layout';
+import { readPages, UNREADABLE, type Fault } from './readPages';
+import { NewerFormat, readRoot, rebuildRoot } from './readRoot';
 
 export interface Trouble {
-  kind: 'damaged' | 'newer' | 'vanished';
+  kind: 'damaged' | 'unreadable' | 'newer' | 'vanished';
   reason: string;
 }
 
-/** `root` is null when storage has none that can be read. Loading never writes. */
-export type Loaded = { root: Root | null; records: Records; trouble?: Trouble };
-
-class NewerFormat extends Refusal {}
-
-function parseStored(text: string, what: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new Refusal(`The ${what} data is garbled.`);
-  }
+/** With trouble, `records` and `losses` say what can be salvaged. */
+export interface Loaded extends Salvage {
+  layout: Layout;
+  trouble?: Trouble;
 }
 
-async function readRoot(store: KeyValueStore): Promise<Root | null> {
-  const text = await store.getItem(ROOT_KEY);
-  if (text === null) {
-    const leftOver = (await storedKeys(store)).some((key) => !/:(settings|entitlement):/.test(key));
-    if (leftOver) throw new Refusal('Records are stored, but their index is missing.');
-    return null;
-  }
-  const root = parseStored(text, 'index');
-  if (v.is(v.object({ format: v.pipe(v.number(), v.gtValue(FORMAT)) }), root)) {
-    throw new NewerFormat('They were saved by a newer version of the app.');
-  }
-  if (!v.is(rootSchema, root)) throw new Refusal('The index data is invalid.');
-  return root;
+const ENTRIES_BETWEEN_TAPS = 100;
+
+function troubled(layout: Layout, faults: Fault[], reason: string, newer = false): Loaded {
+  const found = forEachCollection((name) => entriesIn(layout[name]));
+  const kind = newer ? 'newer' : reason === UNREADABLE ? 'unreadable' : 'damaged';
+  const partlyUnread = faults.map(({ name }) => name);
+  return { ...salvage(found, partlyUnread), layout, trouble: { kind, reason } };
 }
 
-async function readCollection(
-  store: KeyValueStore,
-  root: Root | null,
-  name: CollectionName,
-): Promise<unknown> {
-  const doc = root?.docs[name];
-  if (!doc) return NO_RECORDS[name];
-  let text = '';
-  for (let part = 0; part < doc.parts; part++) {
-    const piece = await store.getItem(partKey(name, doc.slot, part));
-    if (piece === null) throw new Refusal(`A part of the ${name} data is missing.`);
-    text += piece;
-  }
-  if (text.length !== doc.length) throw new Refusal(`The ${name} data has the wrong length.`);
-  return parseStored(text, name);
-}
+const holdsFormat1 = (layout: Layout) =>
+  COLLECTION_NAMES.some((name) => layout[name].some(({ ref }) => ref && isDoc(partsOf(ref).base)));
 
-// Damage elsewhere should not cost the official a subscription.
-async function salvageEntitlement(store: KeyValueStore, root: Root | null): Promise<Entitlement> {
-  const stored = await readCollection(store, root, 'entitlement').catch(() => null);
-  return v.is(entitlementSchema, stored) ? stored : NO_RECORDS.entitlement;
-}
-
-export async function loadRecords(store: KeyValueStore): Promise<Loaded> {
-  let root: Root | null = null;
+/**
+ * Reads everything. Format 2 lists were checked when they were saved, so checking them again is left to
+ * `checkLoaded`, off the launch path.
+ */
+export async function loadRecords(store: ReadableStore): Promise<Loaded> {
+  let root;
   try {
     root = await readRoot(store);
-    const collections = await Promise.all(
-      COLLECTION_NAMES.map(async (name) => [name, await readCollection(store, root, name)]),
-    );
-    return { root, records: checkRecords(Object.fromEntries(collections)) };
   } catch (error) {
-    return {
-      root,
-      records: { ...NO_RECORDS, entitlement: await salvageEntitlement(store, root) },
-      trouble: {
-        kind: error instanceof NewerFormat ? 'newer' : 'damaged',
-        reason: reasonFor(error, 'The device’s storage could not be read.'),
-      },
-    };
+    const { layout, faults } = await readPages(store, await rebuildRoot(store));
+    return troubled(layout, faults, reasonFor(error, UNREADABLE), error instanceof NewerFormat);
+  }
+  const { layout, faults } = await readPages(store, root);
+  if (faults[0]) return troubled(layout, faults, faults[0].reason);
+  try {
+    const collections = collectionsIn(layout);
+    if (holdsFormat1(layout)) checkRecords(collections);
+    checkEntry('entitlement', collections.entitlement);
+    if (collections.settings !== null) checkEntry('settings', collections.settings);
+    return { layout, records: collections as Records, losses: [] };
+  } catch (error) {
+    return troubled(layout, [], reasonFor(error, UNREADABLE));
   }
 }
 
-/** Whatever can still be read, key by key, for someone to repair by hand. */
-export async function rawDump(store: KeyValueStore): Promise<string> {
-  const keys = await storedKeys(store);
-  const entries = await Promise.all(
-    keys.map(async (key) => [key, await store.getItem(key).catch(() => null)]),
-  );
-  return JSON.stringify(Object.fromEntries(entries), null, 1);
+/** Checks every loaded record, awaiting `pause` between slices. Nothing may be written before this ends. */
+export async function checkLoaded(loaded: Loaded, pause: () => Promise<void> = async () => undefined) {
+  if (loaded.trouble || holdsFormat1(loaded.layout)) return loaded;
+  try {
+    const steps = checkStepByStep(loaded.records);
+    for (let done = 0; !steps.next().done; done++) if (done % ENTRIES_BETWEEN_TAPS === 0) await pause();
+    return loaded;
+  } catch (error) {
+    return troubled(loaded.layout, [], reasonFor(error, UNREADABLE));
+  }
 }

@@ -1,42 +1,32 @@
-// A backup in the documents folder, for when the phone's database is lost or damaged.
-import { Directory, File, Paths } from 'expo-file-system';
-import { backupText, readBackup, type Backup } from '@/domain/backup';
-import { calendarDateOf } from '@/domain/calendar';
+// A backup beside a phone's database, for when that is lost. A browser clears both together, so it keeps none.
+import { Platform } from 'react-native';
+import { DAY_MS } from '@/domain/calendar';
 import type { Records } from '@/domain/records';
+import { copiesOn, keepBackup } from './copies';
 
-const FINISHED_NAME = /^\d{4}-\d\d-\d\d\.json$/;
-const folder = () => new Directory(Paths.document, 'safety-copy');
-const entries = () => (folder().exists ? folder().list() : []);
+const KEEPS_ONE = Platform.OS !== 'web';
 
-const newestName = () =>
-  entries()
-    .map(({ name }) => name)
-    .filter((name) => FINISHED_NAME.test(name))
-    .sort()
-    .at(-1);
+let copied: Records | undefined;
+let queue = Promise.resolve();
 
-export const hasSafetyCopy = () => newestName() !== undefined;
+export const findSafetyCopy = async () => (KEEPS_ONE ? (await copiesOn('safety-copy'))[0] : undefined);
 
-export async function readSafetyCopy(): Promise<Backup | null> {
-  const name = newestName();
-  return name ? readBackup(await new File(folder(), name).text()) : null;
+/** Forgets which records the copy holds, as a launch does. */
+export const resetSafetyCopy = () => {
+  copied = undefined;
+  return queue;
+};
+
+async function refresh(records: Records, when: 'daily' | 'now') {
+  if (!KEEPS_ONE || !records.settings || records === copied) return;
+  const copy = await findSafetyCopy();
+  if (when === 'daily' && copy && Math.abs(Date.now() - copy.madeAt) < DAY_MS) return;
+  await keepBackup('safety-copy', records);
+  copied = records;
 }
 
-/** Moving onto a file deletes it first, so each copy takes a new name and the old one goes last. */
-export function refreshSafetyCopy(records: Records, now: Date) {
-  const name = `${calendarDateOf(now)}.json`;
-  try {
-    if (newestName() === name) return;
-    const draft = new File(folder(), 'unfinished');
-    draft.create({ intermediates: true, overwrite: true });
-    draft.write(backupText(records, now));
-    draft.rename(name);
-    for (const entry of entries()) if (entry.name !== name) entry.delete();
-  } catch {
-    // The older copy stands, and the next call tries again. A full disk already shows as "Not saved".
-  }
-}
-
-export function removeSafetyCopies() {
-  if (folder().exists) folder().delete();
+/** On failure the older copy stands, and the next call tries again. A full disk already shows as "Not saved". */
+export function refreshSafetyCopy(records: Records, when: 'daily' | 'now') {
+  queue = queue.then(() => refresh(records, when)).catch(() => undefined);
+  return queue;
 }

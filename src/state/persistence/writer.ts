@@ -1,67 +1,164 @@
 import { COLLECTION_NAMES, type CollectionName, type Records } from '@/domain/records';
+import { sumOf } from '@/domain/sums';
 import {
   FORMAT,
-  keysInUse,
-  partKey,
-  ROOT_KEY,
+  isDoc,
+  keysOf,
+  PAGE_LENGTH,
+  partsOf,
+  RESERVE_KEY,
+  RESERVE_LENGTH,
   splitIntoParts,
-  storedKeys,
-  type Doc,
-  type KeyValueStore,
+  textNumberOf,
   type Root,
+  type TextRef,
 } from './format';
+import { ROOT_KEY, storedKeys, type KeyValueStore } from './keyValueStore';
+import {
+  EMPTY_LAYOUT,
+  entriesOf,
+  forEachCollection,
+  layOut,
+  paginate,
+  type Layout,
+  type Page,
+} from './layout';
+import { patchBetween } from './patch';
 
-interface Commit {
-  root: Root;
-  /** What that root holds; null when it is unknown, so that everything is written again. */
-  records: Records | null;
+// Together these fit in the last tenth of a browser's storage. A wider change is saved as patches.
+const MOST_PAGES_AT_ONCE = 8;
+
+const allPages = (layout: Layout) => COLLECTION_NAMES.flatMap((name) => layout[name]);
+const entryCount = (layout: Layout) => sumOf(allPages(layout), ({ entries }) => entries.length);
+const isPlain = ({ ref }: Page) => Array.isArray(ref);
+
+const keysIn = (layout: Layout) =>
+  COLLECTION_NAMES.flatMap((name) =>
+    layout[name].flatMap(({ ref }) =>
+      ref ? Object.values(partsOf(ref)).flatMap((text) => keysOf(name, text)) : [],
+    ),
+  );
+
+function rootOf(layout: Layout): Root {
+  const held = COLLECTION_NAMES.filter((name) => layout[name].length > 0);
+  return {
+    format: FORMAT,
+    pages: Object.fromEntries(
+      held.map((name) => [name, layout[name].flatMap(({ ref }) => (ref ? [ref] : []))]),
+    ),
+  };
+}
+
+export interface Stored {
+  layout: Layout;
+  /** False when the root is not known to name exactly this layout. */
+  trusted: boolean;
 }
 
 /**
  * Returns a function that saves records so that a crash at any point leaves the old state or the new one.
  * Calls to it must not overlap.
  */
-export function createWriter(store: KeyValueStore, root: Root | null, stored: Records | null) {
-  let committed: Commit = { root: root ?? { format: FORMAT, docs: {} }, records: root ? stored : null };
-  // With no root yet an empty one goes first, since parts without a root read as damage.
-  let unconfirmed = root ? null : committed;
+export function createWriter(store: KeyValueStore, stored: Stored = { layout: EMPTY_LAYOUT, trusted: true }) {
+  let committed = stored.layout;
+  // A root write that failed may have landed, so nothing that it names is removed until another succeeds.
+  let inDoubt: string[] | undefined;
+  let hasRoot = false;
+  let lastNumber: number | undefined;
 
-  async function confirmRoot() {
-    if (!unconfirmed) return;
-    await store.setItem(ROOT_KEY, JSON.stringify(unconfirmed.root));
-    committed = unconfirmed;
-    unconfirmed = null;
+  async function begin() {
+    const keys = await storedKeys(store);
+    hasRoot = keys.length > 0;
+    if (!stored.trusted) inDoubt = keys;
+    lastNumber = keys.reduce((most, key) => Math.max(most, textNumberOf(key) || 0), 0);
   }
 
-  async function writeToFreeSlot(name: CollectionName, text: string): Promise<Doc> {
-    const slot = committed.root.docs[name]?.slot === 'a' ? 'b' : 'a';
+  async function writeText(name: CollectionName, text: string): Promise<TextRef> {
     const parts = splitIntoParts(text);
-    for (const [place, part] of parts.entries()) await store.setItem(partKey(name, slot, place), part);
-    return { slot, parts: parts.length, length: text.length };
+    lastNumber = (lastNumber ?? 0) + 1;
+    const ref: TextRef = [lastNumber, sumOf(parts, ({ length }) => length)];
+    for (const [part, key] of keysOf(name, ref).entries()) await store.setItem(key, parts[part] ?? '');
+    return ref;
   }
 
-  async function removeUnusedParts() {
-    const inUse = keysInUse(committed.root);
+  async function writePage(name: CollectionName, page: Page, sparing: boolean): Promise<Page[]> {
+    const { base } = page;
+    if (base && (sparing || isDoc(base.source))) {
+      const patch = JSON.stringify(patchBetween(base.entries, page.entries));
+      if (patch.length <= PAGE_LENGTH)
+        return [{ ...page, ref: { base: base.source, patch: await writeText(name, patch) } }];
+    }
+    const written: Page[] = [];
+    for (const { entries, text } of paginate(page.entries)) {
+      const ref = await writeText(name, text);
+      written.push({ entries, ref, base: { source: ref, entries } });
+    }
+    return written;
+  }
+
+  async function writeRoot(layout: Layout) {
+    inDoubt = [...(inDoubt ?? []), ...keysIn(layout)];
+    await store.setItem(ROOT_KEY, JSON.stringify(rootOf(layout)));
+    [committed, inDoubt, hasRoot] = [layout, undefined, true];
+  }
+
+  async function removeUnusedKeys() {
+    const inUse = new Set([ROOT_KEY, RESERVE_KEY, ...keysIn(committed), ...(inDoubt ?? [])]);
     for (const key of await storedKeys(store)) if (!inUse.has(key)) await store.removeItem(key);
   }
 
-  return async function write(records: Records): Promise<void> {
-    // A root write that failed may have landed, and until it is repeated no slot is known to be free.
-    await confirmRoot();
+  async function commit(wanted: Layout, sparing: boolean) {
+    // Pages without a root read as damage, so an empty one goes first.
+    if (!hasRoot) await writeRoot(EMPTY_LAYOUT);
     try {
-      const changed = COLLECTION_NAMES.filter((name) => records[name] !== committed.records?.[name]);
-      if (changed.length === 0) return;
-      const docs = { ...committed.root.docs };
-      for (const name of changed) {
-        const text = JSON.stringify(records[name]);
-        if (text === '[]' || text === 'null') delete docs[name];
-        else docs[name] = await writeToFreeSlot(name, text);
+      const layout = forEachCollection((): Page[] => []);
+      for (const name of COLLECTION_NAMES) {
+        for (const page of wanted[name]) {
+          if (page.ref) layout[name].push(page);
+          else layout[name].push(...(await writePage(name, page, sparing)));
+        }
       }
-      unconfirmed = { root: { format: FORMAT, docs }, records };
-      await confirmRoot();
+      await writeRoot(layout);
     } finally {
       // Leftovers only take up room, and the next save tries again to remove them.
-      if (!unconfirmed) await removeUnusedParts().catch(() => undefined);
+      await removeUnusedKeys().catch(() => undefined);
     }
+  }
+
+  async function commitChange(wanted: Layout) {
+    const unwritten = allPages(wanted).filter(({ ref }) => !ref).length;
+    const deletes = entryCount(wanted) < entryCount(committed);
+    if (unwritten === 0 && !deletes && !inDoubt) return;
+    try {
+      await commit(wanted, unwritten > MOST_PAGES_AT_ONCE);
+    } catch (error) {
+      if (!deletes) throw error;
+      await store.removeItem(RESERVE_KEY);
+      await commit(wanted, true);
+    }
+  }
+
+  /** Turns each patched page and format 1 doc into plain pages, one commit each. No record changes. */
+  async function tidy() {
+    await removeUnusedKeys();
+    for (const name of COLLECTION_NAMES) {
+      for (const page of committed[name].filter((held) => !isPlain(held))) {
+        const pages = committed[name].flatMap((held) => {
+          if (held !== page) return held;
+          return held.entries.length > 0 ? { entries: held.entries } : [];
+        });
+        // One that has no room stays as it is, and the others may still fit.
+        await commit({ ...committed, [name]: pages }, false).catch(() => undefined);
+      }
+    }
+    if (hasRoot && !(await storedKeys(store)).includes(RESERVE_KEY)) {
+      await store.setItem(RESERVE_KEY, ' '.repeat(RESERVE_LENGTH));
+    }
+  }
+
+  return async function write(records: Records): Promise<void> {
+    if (lastNumber === undefined) await begin();
+    await commitChange(forEachCollection((name) => layOut(committed[name], entriesOf(records, name))));
+    await tidy().catch(() => undefined);
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { milesDriven, tripValue } from '@/domain/mileage';
 import type { Expense, Trip } from '@/domain/records';
-import { counted, dotted, EXPENSE_NAMES } from '@/domain/wording';
+import { pluralize, joinWithDots, EXPENSE_NAMES } from '@/domain/wording';
 import { Row } from '@/shared/components/ui/Row';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatDate } from '@/shared/utils/formatDate';
@@ -13,8 +13,8 @@ export function TripRow({ trip }: { trip: Trip }) {
   return (
     <Row
       icon="car-outline"
-      title={dotted(counted(milesDriven([trip]), 'mile'), trip.roundTrip && 'round trip')}
-      details={[dotted(formatDate(trip.date), ...places)]}
+      title={joinWithDots(pluralize(milesDriven([trip]), 'mile'), trip.roundTrip && 'round trip')}
+      details={[joinWithDots(formatDate(trip.date), ...places)]}
       figure={money(tripValue(trip))}
       onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
     />
@@ -28,7 +28,7 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
     <Row
       icon="receipt-outline"
       title={EXPENSE_NAMES[expense.category]}
-      details={[dotted(formatDate(expense.date), expense.note)]}
+      details={[joinWithDots(formatDate(expense.date), expense.note)]}
       figure={money(expense.amount)}
       onPress={() => navigation.navigate('ExpenseEditor', { expenseId: expense.id })}
     />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { costsOf } from '@/domain/costs';
 import type { Expense, Trip } from '@/domain/records';
-import { counted } from '@/domain/wording';
+import { pluralize } from '@/domain/wording';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
@@ -39,7 +39,7 @@ export function CostsScreen({ navigation }: ScreenProps<'Costs'>) {
       <SeasonStepper season={season} onChange={setSeason} />
       <View className="flex-row gap-3">
         <AmountTile
-          label={counted(costs.miles, 'mile')}
+          label={pluralize(costs.miles, 'mile')}
           icon="car-outline"
           cents={costs.mileageValue}
           testID="costs-mileage"

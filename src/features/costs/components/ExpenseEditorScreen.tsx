@@ -7,17 +7,17 @@ import { EXPENSE_KINDS } from '@/domain/records';
 import { EXPENSE_NAMES } from '@/domain/wording';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
 import { ChipField } from '@/shared/components/forms/ChipField';
-import { ClockField } from '@/shared/components/forms/ClockField';
+import { DateTimeField } from '@/shared/components/forms/DateTimeField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { TextField } from '@/shared/components/forms/TextField';
 import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
 import { useForm } from '@/shared/components/forms/useForm';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { device } from '@/shared/config/device';
 import type { ScreenProps } from '@/shared/config/routes';
 import { newId } from '@/shared/services/ids';
-import { deleteExpense, saveExpense } from '@/state/actions/costs';
+import { deleteEntry, saveEntry } from '@/state/actions/entries';
 import { currentRecords } from '@/state/recordsStore';
 import { useToday } from '@/state/today';
 import { GameField } from './GameField';
@@ -39,7 +39,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
 
   function save() {
     const entered = form.validate();
-    if (entered) leaveAfter(() => saveExpense({ id: saved?.id ?? newId(), ...entered }));
+    if (entered) leaveAfter(() => saveEntry('expenses', { id: saved?.id ?? newId(), ...entered }));
   }
 
   return (
@@ -47,7 +47,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
       <Scroll>
         <FieldPair>
           <TextField kind="number" label="Amount" placeholder="0.00" {...form.textField('amount')} />
-          <ClockField mode="date" label="Date" {...form.field('date')} />
+          <DateTimeField mode="date" label="Date" {...form.field('date')} />
         </FieldPair>
         <ChipField
           label="Category"
@@ -61,7 +61,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
           <DeleteButton
             what="expense"
             consequence="It comes off the season’s total."
-            onDelete={() => leaveAfter(() => deleteExpense(saved.id))}
+            onDelete={() => leaveAfter(() => deleteEntry('expenses', saved.id))}
           />
         )}
       </Scroll>

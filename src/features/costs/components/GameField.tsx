@@ -5,7 +5,7 @@ import type { FieldProps } from '@/shared/components/forms/Field';
 import { OptionSheet } from '@/shared/components/forms/OptionSheet';
 import { PickerBox } from '@/shared/components/forms/PickerBox';
 import { formatDay } from '@/shared/utils/formatDate';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 
 type Props = Omit<FieldProps<string | null>, 'label'>;
@@ -13,16 +13,16 @@ type Props = Omit<FieldProps<string | null>, 'label'>;
 const NO_GAME = 'No game';
 
 function GameSheet({ value, onChange, onClosed }: Props & { onClosed: () => void }) {
-  const newestFirst = [...useAccounts()].reverse();
+  const newestFirst = [...useBalances()].reverse();
   return (
     <OptionSheet
       title="Game"
       options={[null, ...newestFirst]}
-      keyOf={(account) => account?.game.id ?? ''}
-      nameOf={(account) => (account ? gameTitle(account.game) : NO_GAME)}
-      detailOf={(account) => (account ? formatDay(account.startMs) : '')}
-      isChosen={(account) => (account?.game.id ?? null) === value}
-      onPick={(account) => onChange(account?.game.id ?? null)}
+      keyOf={(gameBalance) => gameBalance?.game.id ?? ''}
+      nameOf={(gameBalance) => (gameBalance ? gameTitle(gameBalance.game) : NO_GAME)}
+      detailOf={(gameBalance) => (gameBalance ? formatDay(gameBalance.startMs) : '')}
+      isChosen={(gameBalance) => (gameBalance?.game.id ?? null) === value}
+      onPick={(gameBalance) => onChange(gameBalance?.game.id ?? null)}
       onClosed={onClosed}
     />
   );

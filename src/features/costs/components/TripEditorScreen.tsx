@@ -7,20 +7,20 @@ import { tripValue } from '@/domain/mileage';
 import { rateText } from '@/domain/numberText';
 import type { Game, Trip } from '@/domain/records';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
-import { ClockField } from '@/shared/components/forms/ClockField';
+import { DateTimeField } from '@/shared/components/forms/DateTimeField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { TextField } from '@/shared/components/forms/TextField';
-import { Tick } from '@/shared/components/forms/Tick';
+import { Checkbox } from '@/shared/components/forms/Checkbox';
 import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
 import { useForm } from '@/shared/components/forms/useForm';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { Fact } from '@/shared/components/ui/Fact';
 import { device } from '@/shared/config/device';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { newId } from '@/shared/services/ids';
-import { deleteTrip, saveTrip } from '@/state/actions/costs';
+import { deleteEntry, saveEntry } from '@/state/actions/entries';
 import { currentRecords, useSettings } from '@/state/recordsStore';
 import { GameField } from './GameField';
 
@@ -67,7 +67,7 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
 
   function save() {
     const entered = form.validate();
-    if (entered) leaveAfter(() => saveTrip({ id: saved?.id ?? newId(), ...entered }));
+    if (entered) leaveAfter(() => saveEntry('mileage', { id: saved?.id ?? newId(), ...entered }));
   }
 
   return (
@@ -83,13 +83,13 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
           label={roundTrip ? 'Miles (one way)' : 'Miles'}
           {...form.textField('miles')}
         />
-        <Tick label="Round trip" {...form.field('roundTrip')} />
+        <Checkbox label="Round trip" {...form.field('roundTrip')} />
         <FieldPair>
           <TextField label="Start" {...form.textField('from')} />
           <TextField label="End" {...form.textField('to')} />
         </FieldPair>
         <FieldPair>
-          <ClockField mode="date" label="Date" {...form.field('date')} />
+          <DateTimeField mode="date" label="Date" {...form.field('date')} />
           <TextField kind="number" label="Rate per mile" {...form.textField('rateCents')} />
         </FieldPair>
         <GameField {...form.field('gameId')} />
@@ -97,7 +97,7 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
           <DeleteButton
             what="trip"
             consequence="Its value comes off the season’s total."
-            onDelete={() => leaveAfter(() => deleteTrip(saved.id))}
+            onDelete={() => leaveAfter(() => deleteEntry('mileage', saved.id))}
           />
         )}
       </Scroll>

@@ -1,7 +1,7 @@
 import { byId } from '@/domain/changes/lists';
 import { hasInvalidPhone } from '@/domain/crew';
 import { sportOf } from '@/domain/sports';
-import { counted } from '@/domain/wording';
+import { pluralize } from '@/domain/wording';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { Notice } from '@/shared/components/feedback/Notice';
@@ -12,14 +12,14 @@ import { Fact } from '@/shared/components/ui/Fact';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import type { ScreenProps } from '@/shared/config/routes';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { deleteCrewMember } from '@/state/actions/crew';
 import { useRecords } from '@/state/recordsStore';
 
 export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'>) {
   const { memberId } = route.params;
   const member = useRecords(({ crew }) => byId(crew, memberId));
-  const together = useAccounts()
+  const together = useBalances()
     .filter(({ game }) => game.crewIds.includes(memberId))
     .reverse();
   if (!member) return <GoneScreen what="crew member" />;
@@ -37,7 +37,7 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
       )}
       <DeleteButton
         what="crew member"
-        consequence={`${member.name} will be removed from ${counted(together.length, 'game')}. The games are kept.`}
+        consequence={`${member.name} will be removed from ${pluralize(together.length, 'game')}. The games are kept.`}
         onDelete={() => {
           navigation.goBack();
           deleteCrewMember(memberId);
@@ -60,7 +60,7 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
       }
     >
       <GameList
-        accounts={together}
+        balances={together}
         header={header}
         empty={<EmptyLine text="None yet. Pick your crew in a game’s editor." />}
       />

@@ -8,11 +8,11 @@ import { SportsField } from '@/shared/components/forms/SportFields';
 import { TextField } from '@/shared/components/forms/TextField';
 import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
 import { useForm } from '@/shared/components/forms/useForm';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { device } from '@/shared/config/device';
 import type { ScreenProps } from '@/shared/config/routes';
 import { newId } from '@/shared/services/ids';
-import { saveCrewMember } from '@/state/actions/crew';
+import { saveEntry } from '@/state/actions/entries';
 import { currentRecords } from '@/state/recordsStore';
 import { phoneLibrary } from '../services/phoneLibrary';
 import type * as PhoneNumbers from '../services/phoneNumbers';
@@ -39,7 +39,7 @@ function CrewForm({ memberId, readPhone }: { memberId?: string; readPhone: typeo
 
   function save() {
     const entered = form.validate();
-    if (entered) leaveAfter(() => saveCrewMember({ id: saved?.id ?? newId(), ...entered, ...phone }));
+    if (entered) leaveAfter(() => saveEntry('crew', { id: saved?.id ?? newId(), ...entered, ...phone }));
   }
 
   return (

@@ -1,5 +1,5 @@
 import { byName, hasInvalidPhone } from '@/domain/crew';
-import { dotted } from '@/domain/wording';
+import { joinWithDots } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
@@ -27,7 +27,7 @@ export function CrewScreen({ navigation }: ScreenProps<'Crew'>) {
             icon="person-outline"
             title={member.name}
             details={[
-              dotted(member.level, member.phoneText, hasInvalidPhone(member) && 'Not a valid number'),
+              joinWithDots(member.level, member.phoneText, hasInvalidPhone(member) && 'Not a valid number'),
             ]}
             onPress={() => navigation.navigate('CrewDetail', { memberId: member.id })}
           />

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { importReaders } from '@/features/import';
-import { WhenLoaded } from '@/shared/components/feedback/WhenLoaded';
 import { SelectField } from '@/shared/components/forms/SelectField';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Row } from '@/shared/components/ui/Row';
 import { device } from '@/shared/config/device';
 import { offerFile } from '@/shared/services/offerFile';
 import { currentRecords, useRecords } from '@/state/recordsStore';
-import { spreadsheetText, type WriteCsv } from '../utils/spreadsheetText';
+import { spreadsheetText } from '../utils/spreadsheetText';
 import { TABLES, yearsIn, type TableName, type Year } from '../utils/tables';
 
 const FILES: { name: TableName; holds: string }[] = [
@@ -19,9 +17,9 @@ const FILES: { name: TableName; holds: string }[] = [
   { name: 'expenses', holds: 'Category and amount' },
 ];
 
-const exportTable = (name: TableName, year: Year, writeCsv: WriteCsv) =>
+const exportTable = (name: TableName, year: Year) =>
   offerFile(`officiating-${name}-${year}.csv`, 'text/csv', () =>
-    spreadsheetText(TABLES[name](currentRecords(), year), device.decimalMark, writeCsv),
+    spreadsheetText(TABLES[name](currentRecords(), year), device.decimalMark),
   );
 
 export function ExportScreen() {
@@ -37,22 +35,17 @@ export function ExportScreen() {
           value={year}
           onChange={setYear}
         />
-        {/* The CSV library loads with the importers, its one boundary. */}
-        <WhenLoaded part={importReaders}>
-          {({ csvFromRows }) => (
-            <View className="gap-2">
-              {FILES.map(({ name, holds }) => (
-                <Row
-                  key={name}
-                  icon="share-outline"
-                  title={`Export ${name}`}
-                  details={[holds]}
-                  onPress={() => exportTable(name, year, csvFromRows)}
-                />
-              ))}
-            </View>
-          )}
-        </WhenLoaded>
+        <View className="gap-2">
+          {FILES.map(({ name, holds }) => (
+            <Row
+              key={name}
+              icon="share-outline"
+              title={`Export ${name}`}
+              details={[holds]}
+              onPress={() => exportTable(name, year)}
+            />
+          ))}
+        </View>
       </Scroll>
     </Screen>
   );

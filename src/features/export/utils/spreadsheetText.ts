@@ -1,7 +1,5 @@
-import type { UnparseConfig } from 'papaparse';
+import { unparse } from 'papaparse';
 import type { Cell } from './tables';
-
-export type WriteCsv = (rows: string[][], config: UnparseConfig) => string;
 
 // Without it Excel reads UTF-8 as Windows-1252.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -9,7 +7,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
 
 /** Where decimals take a comma, Excel expects them so, with semicolons between the columns. */
-export function spreadsheetText(table: Cell[][], decimalMark: string, writeCsv: WriteCsv): string {
+export function spreadsheetText(table: Cell[][], decimalMark: string): string {
   const usesComma = decimalMark === ',';
   const rows = table.map((row) =>
     row.map((cell) =>
@@ -17,6 +15,6 @@ export function spreadsheetText(table: Cell[][], decimalMark: string, writeCsv: 
     ),
   );
   return (
-    BYTE_ORDER_MARK + writeCsv(rows, { delimiter: usesComma ? ';' : ',', escapeFormulae: STARTS_A_FORMULA })
+    BYTE_ORDER_MARK + unparse(rows, { delimiter: usesComma ? ';' : ',', escapeFormulae: STARTS_A_FORMULA })
   );
 }

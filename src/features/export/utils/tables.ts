@@ -1,4 +1,4 @@
-import { accountsOf } from '@/domain/accounts';
+import { balancesOf } from '@/domain/balances';
 import { calendarDateOf, clockTimeOf, compareDates } from '@/domain/calendar';
 import { crewNames } from '@/domain/crew';
 import { milesDriven, tripValue } from '@/domain/mileage';
@@ -44,8 +44,8 @@ function gameColumns({ games }: Records): Columns<{ gameId: string | null }> {
 }
 
 export const TABLES = {
-  games: ({ games, payments, crew }: Records, year: Year) =>
-    table(accountsOf(games, payments), ({ startMs }) => calendarDateOf(new Date(startMs)), year, {
+  games: (records: Records, year: Year) =>
+    table(balancesOf(records), ({ startMs }) => calendarDateOf(new Date(startMs)), year, {
       Time: ({ startMs }) => clockTimeOf(new Date(startMs)),
       Sport: ({ game }) => sportOf(game.sport).name,
       'Home team': ({ game }) => game.homeTeam,
@@ -53,7 +53,7 @@ export const TABLES = {
       Location: ({ game }) => game.location,
       Level: ({ game }) => game.assignmentLevel,
       Position: ({ game }) => positionOf(game)?.label ?? '',
-      Crew: ({ game }) => crewNames(crew, game.crewIds),
+      Crew: ({ game }) => crewNames(records.crew, game.crewIds),
       Status: ({ game }) => STATUS_NAMES[game.status],
       Payer: ({ game }) => game.payer,
       Fee: ({ game }) => amount(game.fee),

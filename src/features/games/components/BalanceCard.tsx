@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { gameTitle } from '@/domain/wording';
 import { SportIcon } from '@/shared/components/game/SportIcon';
 import { describeStanding } from '@/shared/components/game/standing';
@@ -12,11 +12,11 @@ import { useColumnWidth } from '@/shared/hooks/useColumnWidth';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { TONES } from '@/shared/styles/theme';
 
-export function BalanceCard({ account, children }: { account: Account; children: ReactNode }) {
+export function BalanceCard({ gameBalance, children }: { gameBalance: GameBalance; children: ReactNode }) {
   const money = useMoney();
   const room = useColumnWidth() - 34;
-  const { game, paid, balance, over } = account;
-  const { word, tone } = describeStanding(account);
+  const { game, due, paid, balance, over } = gameBalance;
+  const { word, tone } = describeStanding(gameBalance);
   const canceled = game.status === 'canceled';
 
   return (
@@ -45,11 +45,11 @@ export function BalanceCard({ account, children }: { account: Account; children:
           tone={tone === 'muted' ? 'white' : tone}
         />
       </View>
-      {game.fee > 0 && (
+      {due > 0 && (
         <View className="gap-2">
-          <Meter share={paid / game.fee} />
+          <Meter share={paid / due} />
           <Text variant="caption" tone="muted" className="text-center">
-            {money(paid)} received of {money(game.fee)}
+            {money(paid)} received of {money(due)}
           </Text>
         </View>
       )}

@@ -1,21 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { milesDriven } from '@/domain/mileage';
-import { counted } from '@/domain/wording';
+import { pluralize } from '@/domain/wording';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { deleteGame } from '@/state/actions/games';
 import { useRecords } from '@/state/recordsStore';
 
-export function DeleteGameButton({ account: { game, payments, paid } }: { account: Account }) {
+export function DeleteGameButton({
+  gameBalance: { game, due, payments, paid },
+}: {
+  gameBalance: GameBalance;
+}) {
   const navigation = useNavigation();
   const money = useMoney();
   const trips = useRecords(({ mileage }) => mileage).filter(({ gameId }) => gameId === game.id);
   const reviewed = useRecords(({ reviews }) => reviews.some(({ gameId }) => gameId === game.id));
   const lost = [
-    game.fee > 0 && `its ${money(game.fee)} fee`,
-    payments.length > 0 && `${money(paid)} in ${counted(payments.length, 'payment')}`,
-    trips.length > 0 && counted(milesDriven(trips), 'mile'),
+    due > 0 && `its ${money(due)} fee`,
+    payments.length > 0 && `${money(paid)} in ${pluralize(payments.length, 'payment')}`,
+    trips.length > 0 && pluralize(milesDriven(trips), 'mile'),
     reviewed && 'your review',
   ].filter(Boolean);
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { dotted } from '@/domain/wording';
+import { joinWithDots } from '@/domain/wording';
 import { GameMileage } from '@/features/costs';
 import { GamePayments } from '@/features/payments';
 import { GameReview } from '@/features/reviews';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
-import { useAccount } from '@/state/accounts';
+import { useGameBalance } from '@/state/balances';
 import { saveGame } from '@/state/actions/games';
 import { useGameSave } from '../hooks/useGameSave';
 import { BalanceCard } from './BalanceCard';
@@ -20,16 +20,16 @@ import { StatusSheet } from './StatusSheet';
 
 export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'>) {
   const { gameId } = route.params;
-  const account = useAccount(gameId);
+  const gameBalance = useGameBalance(gameId);
   const [changingStatus, setChangingStatus] = useState(false);
-  const { request, warning } = useGameSave(account, saveGame);
-  if (!account) return <GoneScreen what="game" />;
-  const { game, startMs, payments } = account;
+  const { request, warning } = useGameSave(gameBalance, saveGame);
+  if (!gameBalance) return <GoneScreen what="game" />;
+  const { game, startMs, payments } = gameBalance;
 
   return (
     <Screen
       title={formatWeekdayAndDay(startMs)}
-      subtitle={dotted(formatTime(startMs), game.location)}
+      subtitle={joinWithDots(formatTime(startMs), game.location)}
       action={
         <IconButton
           outlined
@@ -38,10 +38,10 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
           onPress={() => navigation.navigate('GameEditor', { gameId })}
         />
       }
-      footer={<PayActions account={account} />}
+      footer={<PayActions gameBalance={gameBalance} />}
     >
       <Scroll key={gameId}>
-        <BalanceCard account={account}>
+        <BalanceCard gameBalance={gameBalance}>
           <Button grow kind="quiet" label="Change status" onPress={() => setChangingStatus(true)} />
           <Button
             grow
@@ -54,7 +54,7 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
         <GameFacts game={game} />
         <GameMileage gameId={gameId} />
         <GameReview game={game} />
-        <DeleteGameButton account={account} />
+        <DeleteGameButton gameBalance={gameBalance} />
       </Scroll>
       {changingStatus && (
         <StatusSheet game={game} onChosen={request} onClosed={() => setChangingStatus(false)} />

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { byId } from '@/domain/changes/lists';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { useForm } from '@/shared/components/forms/useForm';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import type { Routes, ScreenProps } from '@/shared/config/routes';
-import { useAccount } from '@/state/accounts';
+import { useGameBalance } from '@/state/balances';
 import { saveGame } from '@/state/actions/games';
 import { currentRecords } from '@/state/recordsStore';
 import { useGameSave } from '../hooks/useGameSave';
@@ -23,9 +23,9 @@ function openingGame(params: Routes['GameEditor']) {
 
 export function GameEditorScreen({ navigation, route }: ScreenProps<'GameEditor'>) {
   const [opening] = useState(() => openingGame(route.params));
-  const account = useAccount(route.params?.gameId);
-  const form = useForm(draftOf(opening), gameSchema(opening, account?.game));
-  const { request, warning } = useGameSave(account, (game) =>
+  const gameBalance = useGameBalance(route.params?.gameId);
+  const form = useForm(draftOf(opening), gameSchema(opening, gameBalance?.game));
+  const { request, warning } = useGameSave(gameBalance, (game) =>
     form.finish(() => {
       saveGame(game);
       navigation.popTo('GameDetail', { gameId: game.id });
@@ -38,9 +38,9 @@ export function GameEditorScreen({ navigation, route }: ScreenProps<'GameEditor'
   }
 
   return (
-    <FormScreen title={account ? 'Edit game' : 'New game'} form={form} onSave={save}>
+    <FormScreen title={gameBalance ? 'Edit game' : 'New game'} form={form} onSave={save}>
       <Scroll>
-        <GameFields form={form} saved={account?.game} />
+        <GameFields form={form} saved={gameBalance?.game} />
       </Scroll>
       {warning}
     </FormScreen>

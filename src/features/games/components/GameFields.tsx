@@ -8,7 +8,7 @@ import { ChipField } from '@/shared/components/forms/ChipField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { SportField } from '@/shared/components/forms/SportFields';
 import { TextField } from '@/shared/components/forms/TextField';
-import { Tick } from '@/shared/components/forms/Tick';
+import { Checkbox } from '@/shared/components/forms/Checkbox';
 import type { Form } from '@/shared/components/forms/useForm';
 import { useSettings } from '@/state/recordsStore';
 import { feeSchema, type GameDraft } from '../utils/gameDraft';
@@ -30,7 +30,7 @@ export function GameFields({ form, saved }: { form: Form<GameDraft>; saved: Game
         <TextField label="Away team" {...form.textField('awayTeam')} />
       </FieldPair>
       <TextField kind="number" label="Fee" placeholder="0.00" {...form.textField('fee')} />
-      {readOrNull(feeSchema, fee) === 0 && <Tick label="Volunteer game" {...form.field('volunteer')} />}
+      {readOrNull(feeSchema, fee) === 0 && <Checkbox label="Volunteer game" {...form.field('volunteer')} />}
       <SuggestingField
         suggests="payer"
         label="Paid by"

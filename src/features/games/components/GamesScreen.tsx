@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '@/shared/components/ui/Chip';
 import { FloatingAdd } from '@/shared/components/ui/FloatingAdd';
 import type { ScreenProps } from '@/shared/config/routes';
 import { toggled } from '@/shared/utils/toggled';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { filterGames, NO_FILTER, type GameFilter } from '../utils/gameListing';
 import { MonthlyGameList } from './MonthlyGameList';
 
@@ -22,7 +22,7 @@ function Filters({
   filter: GameFilter;
   onChange: (changes: Partial<GameFilter>) => void;
 }) {
-  const worked = new Set(useAccounts().map(({ game }) => game.sport));
+  const worked = new Set(useBalances().map(({ game }) => game.sport));
   const { search, unpaidOnly, statuses, sports } = filter;
   return (
     <View className="gap-2 border-b border-raised px-4 py-3">
@@ -60,12 +60,12 @@ function Filters({
 }
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
-  const accounts = useAccounts();
+  const balances = useBalances();
   const [filter, setFilter] = useState(NO_FILTER);
   const addGame = () => navigation.navigate('GameEditor');
 
   const empty =
-    accounts.length === 0 ? (
+    balances.length === 0 ? (
       <EmptyState
         icon="calendar-outline"
         title="No games yet"
@@ -82,11 +82,11 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
 
   return (
     <Screen title="Games">
-      {accounts.length > 0 && (
+      {balances.length > 0 && (
         <Filters filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />
       )}
       {/* A new filter starts a new list, which again opens near today. */}
-      <MonthlyGameList key={JSON.stringify(filter)} accounts={filterGames(accounts, filter)} empty={empty} />
+      <MonthlyGameList key={JSON.stringify(filter)} balances={filterGames(balances, filter)} empty={empty} />
       <FloatingAdd label="Add game" onPress={addGame} />
     </Screen>
   );

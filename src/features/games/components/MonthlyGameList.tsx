@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { GameRow } from '@/shared/components/game/GameRow';
 import { List, LIST_PADDING, ROW_GAP } from '@/shared/components/layout/List';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatMonth } from '@/shared/utils/formatDate';
 import { useToday } from '@/state/today';
-import { entriesByMonth, isHeading, placeOfToday, type ListEntry } from '../utils/gameListing';
+import { entriesByMonth, isHeading, indexOfToday, type ListEntry } from '../utils/gameListing';
 
 const ROWS_ABOVE_TODAY = 2;
 // A list too short to scroll never reports a scroll, and FlatList would leave the rows above its start blank.
@@ -16,16 +16,16 @@ const ROWS_THAT_FILL_A_SCREEN = 8;
 const kindOf = (entry: ListEntry) => (isHeading(entry) ? 'heading' : 'game');
 
 /** Opens near today. Jumping there needs every row's offset, so each kind of row keeps one height. */
-export function MonthlyGameList({ accounts, empty }: { accounts: Account[]; empty: ReactElement }) {
+export function MonthlyGameList({ balances, empty }: { balances: GameBalance[]; empty: ReactElement }) {
   const money = useMoney();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
   const [heights, setHeights] = useState({ heading: 44, game: 40 + Math.max(74, 74 * fontScale) });
-  const entries = entriesByMonth(accounts);
+  const entries = entriesByMonth(balances);
   const [opening] = useState(() =>
     Math.max(
       0,
-      Math.min(placeOfToday(entries, today) - ROWS_ABOVE_TODAY, entries.length - ROWS_THAT_FILL_A_SCREEN),
+      Math.min(indexOfToday(entries, today) - ROWS_ABOVE_TODAY, entries.length - ROWS_THAT_FILL_A_SCREEN),
     ),
   );
 
@@ -48,7 +48,7 @@ export function MonthlyGameList({ accounts, empty }: { accounts: Account[]; empt
             note={entry.monthOutstanding > 0 ? `${money(entry.monthOutstanding)} outstanding` : undefined}
           />
         ) : (
-          <GameRow account={entry} />
+          <GameRow gameBalance={entry} />
         )}
       </View>
     );

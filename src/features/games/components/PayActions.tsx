@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { lacksFee } from '@/domain/agenda';
-import type { Game, Payment } from '@/domain/records';
+import type { Payment } from '@/domain/records';
 import { canBecome } from '@/domain/status';
 import { paymentInFull, PaymentSheet } from '@/features/payments';
-import { isGated, useFreeLimitGate } from '@/features/subscription';
+import { useFreeLimitGate } from '@/features/subscription';
 import type { SheetControl } from '@/shared/components/layout/useSheet';
 import { Button } from '@/shared/components/ui/Button';
 import { saveGameWithPayment } from '@/state/actions/payments';
@@ -13,22 +13,21 @@ import { saveGameWithPayment } from '@/state/actions/payments';
 const COMPLETE = 'Complete and get paid';
 
 /** Game Detail's footer: the next thing to do about this game's money. */
-export function PayActions({ account }: { account: Account }) {
+export function PayActions({ gameBalance }: { gameBalance: GameBalance }) {
   const navigation = useNavigation();
   const gate = useFreeLimitGate();
   const [draft, setDraft] = useState<{ payment: Payment; completes: boolean }>();
-  const { game, balance } = account;
+  const { game, balance } = gameBalance;
   const canComplete = balance > 0 && canBecome(game.status, 'completed');
   const needsFee = lacksFee(game) && game.status !== 'canceled';
-  const open = (completes: boolean) => setDraft({ payment: paymentInFull(account), completes });
+  const open = (completes: boolean) => setDraft({ payment: paymentInFull(gameBalance), completes });
 
   function completeWith(payment: Payment, sheet: SheetControl) {
-    const completed: Game = { ...game, status: 'completed' };
-    const save = () => saveGameWithPayment(completed, payment);
-    if (isGated(completed))
-      return sheet.close(() => gate(completed, save, () => setDraft({ payment, completes: true })));
-    save();
-    sheet.close();
+    function save() {
+      saveGameWithPayment({ ...game, status: 'completed' }, payment);
+      sheet.close();
+    }
+    gate(save, { sheet, onDismissed: () => setDraft({ payment, completes: true }) });
   }
 
   return (
@@ -50,7 +49,7 @@ export function PayActions({ account }: { account: Account }) {
       {draft && (
         <PaymentSheet
           title={draft.completes ? COMPLETE : 'New payment'}
-          account={account}
+          gameBalance={gameBalance}
           payment={draft.payment}
           onSave={draft.completes ? completeWith : undefined}
           onClosed={() => setDraft(undefined)}

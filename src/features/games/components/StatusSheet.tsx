@@ -11,7 +11,7 @@ import { Button } from '@/shared/components/ui/Button';
 import { ChoiceRow } from '@/shared/components/ui/ChoiceRow';
 import type { IconName } from '@/shared/components/ui/Icon';
 import { Text } from '@/shared/components/ui/Text';
-import { startDraft, startFrom, startSchema } from '../utils/gameDraft';
+import { newStartSchema, startDraft, startFrom } from '../utils/gameDraft';
 import { StartFields } from './StartFields';
 
 const CHOICES: Record<GameStatus, { icon: IconName; detail: string }> = {
@@ -23,7 +23,7 @@ const CHOICES: Record<GameStatus, { icon: IconName; detail: string }> = {
 };
 
 function NewDate({ game, onChosen }: { game: Game; onChosen: (game: Game) => void }) {
-  const form = useForm(startDraft(game), startSchema(game, 'scheduled'));
+  const form = useForm(startDraft(game), newStartSchema(game));
   function save() {
     const start = form.validate();
     if (start) onChosen({ ...game, status: 'scheduled', startAt: startFrom(game, start.date, start.time) });

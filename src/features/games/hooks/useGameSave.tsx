@@ -1,19 +1,19 @@
 import { useState } from 'react';
-import { earnedLostBy, type Account } from '@/domain/accounts';
+import { earnedLostBy, type GameBalance } from '@/domain/balances';
 import type { Game } from '@/domain/records';
 import { useFreeLimitGate } from '@/features/subscription';
 import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
 import { useMoney } from '@/shared/hooks/useMoney';
 
 /** Puts a changed game through the free limit and the warning about lower earnings. Render `warning`. */
-export function useGameSave(account: Account | undefined, save: (game: Game) => void) {
+export function useGameSave(gameBalance: GameBalance | undefined, save: (game: Game) => void) {
   const money = useMoney();
   const gate = useFreeLimitGate();
   const [pending, setPending] = useState<{ game: Game; lost: number }>();
-  const saveThroughGate = (game: Game) => gate(game, () => save(game));
+  const saveThroughGate = (game: Game) => gate(() => save(game));
 
   function request(game: Game) {
-    const lost = account ? earnedLostBy(account, game.status) : 0;
+    const lost = gameBalance ? earnedLostBy(gameBalance, game.status) : 0;
     if (lost > 0) setPending({ game, lost });
     else saveThroughGate(game);
   }

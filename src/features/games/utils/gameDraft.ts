@@ -45,11 +45,20 @@ export function startFrom(game: Game, date: string, time: string): string {
   return date === before.date && time === before.time ? game.startAt : localMoment(date, time).toISOString();
 }
 
-export const startSchema = (saved: Game | undefined, status: GameStatus) =>
+const keepsCalledOffStart = (saved: Game | undefined, status: GameStatus, date: string, time: string) =>
+  saved !== undefined && lacksNewDate(saved, { ...saved, status, startAt: startFrom(saved, date, time) });
+
+const startSchema = (saved: Game | undefined, status: GameStatus, time: string) =>
   v.object({
-    date: v.pipe(
-      dateInput,
-      v.check((date) => !saved || !lacksNewDate(saved, status, date), NEW_DATE_NEEDED),
+    date: v.config(
+      v.pipe(
+        dateInput,
+        v.check(
+          (date) => !v.is(timeInput, time) || !keepsCalledOffStart(saved, status, date, time),
+          NEW_DATE_NEEDED,
+        ),
+      ),
+      { abortPipeEarly: true },
     ),
     time: timeInput,
   });
@@ -74,11 +83,11 @@ export type GameDraft = ReturnType<typeof draftOf>;
 
 export const feeSchema = optionalAmountInput(device.groupingMark);
 
-const schemaAt = (game: Game, saved: Game | undefined, status: GameStatus) =>
+const schemaAt = (game: Game, saved: Game | undefined, { status, time }: GameDraft) =>
   v.pipe(
     v.object({
       sport: v.picklist(SPORT_CODES),
-      ...startSchema(saved, status).entries,
+      ...startSchema(saved, status, time).entries,
       homeTeam: lineInput,
       awayTeam: lineInput,
       fee: feeSchema,
@@ -99,6 +108,9 @@ const schemaAt = (game: Game, saved: Game | undefined, status: GameStatus) =>
     })),
   );
 
-// Lazy, because the rule for the date depends on the chosen status.
+// Lazy, because the rule for the date depends on the chosen status and time.
 export const gameSchema = (game: Game, saved: Game | undefined) =>
-  v.lazy((draft) => schemaAt(game, saved, (draft as GameDraft).status));
+  v.lazy((draft) => schemaAt(game, saved, draft as GameDraft));
+
+export const newStartSchema = (game: Game) =>
+  v.lazy((draft) => startSchema(game, 'scheduled', (draft as GameDraft).time));

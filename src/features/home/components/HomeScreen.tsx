@@ -4,12 +4,13 @@ import { inSeason, totalEarned, totalOutstanding } from '@/domain/totals';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { GameRow } from '@/shared/components/game/GameRow';
-import { Frame, Scroll } from '@/shared/components/layout/Frame';
+import { Frame } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { AmountTile } from '@/shared/components/ui/AmountTile';
 import { Button } from '@/shared/components/ui/Button';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import type { ScreenProps } from '@/shared/config/routes';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { useCurrentSeason, useToday } from '@/state/today';
 import { Destinations } from './Destinations';
 import { FreeGamesCard } from './FreeGamesCard';
@@ -17,10 +18,10 @@ import { HubHeader } from './HubHeader';
 import { AttentionSection } from './NeedsAttention';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const accounts = useAccounts();
+  const balances = useBalances();
   const season = useCurrentSeason();
-  const nextGames = nextThreeGames(accounts, useToday());
-  const outstanding = totalOutstanding(accounts);
+  const nextGames = nextThreeGames(balances, useToday());
+  const outstanding = totalOutstanding(balances);
   const addGame = () => navigation.navigate('GameEditor');
   const openMoney = () => navigation.navigate('Money');
 
@@ -40,7 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <AmountTile
             label="Earned this season"
             icon="trending-up-outline"
-            cents={totalEarned(inSeason(accounts, season))}
+            cents={totalEarned(inSeason(balances, season))}
             testID="home-earned"
             onPress={openMoney}
           />
@@ -54,7 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           />
         </View>
         <FreeGamesCard />
-        {accounts.length === 0 ? (
+        {balances.length === 0 ? (
           <EmptyState
             icon="calendar-outline"
             title="No games yet"
@@ -65,8 +66,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         ) : (
           <View className="gap-2">
             <SectionHeading title="Next up" />
-            {nextGames.map((account) => (
-              <GameRow key={account.game.id} account={account} />
+            {nextGames.map((gameBalance) => (
+              <GameRow key={gameBalance.game.id} gameBalance={gameBalance} />
             ))}
             {nextGames.length === 0 && <EmptyLine text="Nothing is scheduled from today on." />}
           </View>

@@ -1,31 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { gapsIn, type Gap } from '@/domain/agenda';
-import { dotted, gameTitle } from '@/domain/wording';
+import { joinWithDots, gameTitle } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Row } from '@/shared/components/ui/Row';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { formatDay } from '@/shared/utils/formatDate';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { useToday } from '@/state/today';
 
 const TITLE = 'Needs attention';
 const SHOWN_ON_HOME = 3;
 
-const useGaps = () => gapsIn(useAccounts(), useToday());
+const useGaps = () => gapsIn(useBalances(), useToday());
 
-function GapRow({ gap: { account, missing } }: { gap: Gap }) {
+function GapRow({ gap: { gameBalance, missing } }: { gap: Gap }) {
   const navigation = useNavigation();
   return (
     <Row
       testID="game-row"
       icon="alert-outline"
       tone="yellow"
-      title={gameTitle(account.game)}
-      details={[dotted(`Needs a ${missing}`, formatDay(account.startMs))]}
-      onPress={() => navigation.navigate('GameDetail', { gameId: account.game.id })}
+      title={gameTitle(gameBalance.game)}
+      details={[joinWithDots(`Needs a ${missing}`, formatDay(gameBalance.startMs))]}
+      onPress={() => navigation.navigate('GameDetail', { gameId: gameBalance.game.id })}
     />
   );
 }
@@ -39,7 +39,7 @@ export function AttentionSection() {
     <View className="gap-2 pb-3">
       <SectionHeading title={TITLE} link={gaps.length > SHOWN_ON_HOME ? seeAll : undefined} />
       {gaps.slice(0, SHOWN_ON_HOME).map((gap) => (
-        <GapRow key={gap.account.game.id} gap={gap} />
+        <GapRow key={gap.gameBalance.game.id} gap={gap} />
       ))}
     </View>
   );
@@ -51,7 +51,7 @@ export function NeedsAttentionScreen() {
     <Screen title={TITLE}>
       <List
         items={gaps}
-        keyOf={({ account }) => account.game.id}
+        keyOf={({ gameBalance }) => gameBalance.game.id}
         renderRow={(gap) => <GapRow gap={gap} />}
         empty={
           <EmptyState

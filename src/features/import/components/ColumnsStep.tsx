@@ -1,5 +1,5 @@
 import { SelectField } from '@/shared/components/forms/SelectField';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import type { Opened, OpenedCsv } from '../services/openFile';
@@ -15,7 +15,7 @@ export function ColumnsStep({ csv, onRemapped, onDone }: Props) {
   const { table } = csv;
   const { columns } = csv.mapping;
   const options = [null, ...columnPlaces(table)];
-  const exampleOf = (place: number | null) => (place === null ? '' : columnExample(table, place));
+  const exampleOf = (index: number | null) => (index === null ? '' : columnExample(table, index));
   return (
     <Screen
       title="Columns"
@@ -29,11 +29,11 @@ export function ColumnsStep({ csv, onRemapped, onDone }: Props) {
             label={ROLE_NAMES[role]}
             hint={exampleOf(columns[role] ?? null)}
             options={options}
-            nameOf={(place) => (place === null ? 'None' : columnName(table, place))}
+            nameOf={(index) => (index === null ? 'None' : columnName(table, index))}
             detailOf={exampleOf}
             value={columns[role] ?? null}
-            onChange={(place) =>
-              onRemapped(csv.remap({ columns: { ...columns, [role]: place ?? undefined } }))
+            onChange={(index) =>
+              onRemapped(csv.remap({ columns: { ...columns, [role]: index ?? undefined } }))
             }
           />
         ))}

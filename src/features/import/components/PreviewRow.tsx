@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { SportCode } from '@/domain/records';
-import { dotted, gameTitle } from '@/domain/wording';
-import { Tick } from '@/shared/components/forms/Tick';
+import { joinWithDots, gameTitle } from '@/domain/wording';
+import { Checkbox } from '@/shared/components/forms/Checkbox';
 import { Text } from '@/shared/components/ui/Text';
 import { dayAndTime, reasonOf } from '../utils/lineWording';
 import type { PreviewLine } from '../utils/preview';
@@ -20,12 +20,12 @@ export function PreviewRow({ line, sport, ticked, onTick }: Props) {
   const unreadable = standing === 'unreadable';
   return (
     <View testID="import-row" className="gap-1 rounded-xl bg-card p-3">
-      <Tick
+      <Checkbox
         label={title}
         details={[
           !!row.startAt && dayAndTime(row.startAt),
-          dotted(row.assignmentLevel !== title && row.assignmentLevel, row.location),
-          dotted(...row.remarks),
+          joinWithDots(row.assignmentLevel !== title && row.assignmentLevel, row.location),
+          joinWithDots(...row.remarks),
         ]}
         value={ticked}
         disabled={unreadable}

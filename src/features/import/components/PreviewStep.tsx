@@ -2,7 +2,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { OVER_THE_CAP } from '@/domain/changes/imports';
 import { MAX_IMPORT_ROWS } from '@/domain/limits';
-import { counted } from '@/domain/wording';
+import { pluralize } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { Notice } from '@/shared/components/feedback/Notice';
 import { SportField } from '@/shared/components/forms/SportFields';
@@ -58,7 +58,7 @@ export function PreviewStep({ opened: { source, reading }, sport, onClosed, chil
         <Button grow kind="quiet" label="Cancel" onPress={onClosed} />
         <Button
           grow
-          label={`Import ${counted(ticked.length, 'game')}`}
+          label={`Import ${pluralize(ticked.length, 'game')}`}
           disabled={ticked.length === 0 || excess > 0}
           onPress={importTicked}
         />

@@ -7,7 +7,8 @@ import { Button } from '@/shared/components/ui/Button';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
 import { colors } from '@/shared/styles/theme';
-import { removeFeed, saveFeed } from '@/state/actions/imports';
+import { deleteEntry } from '@/state/actions/entries';
+import { saveFeed } from '@/state/actions/imports';
 import { useRecords } from '@/state/recordsStore';
 import { useFeedRefresh } from '../hooks/useFeedRefresh';
 import type { Opened } from '../services/openFile';
@@ -65,7 +66,7 @@ export function SourceStep({ sport, onOpened }: Props) {
             feed={feed}
             fetching={fetching?.feedId === feed.id}
             onRefresh={() => refresh(feed)}
-            onRemove={() => removeFeed(feed.id)}
+            onRemove={() => deleteEntry('feeds', feed.id)}
           />
         )}
       />

@@ -13,8 +13,8 @@ interface Props {
 
 export function TableOptions({ csv, onRemapped, onColumns }: Props) {
   const { columns, dayFirst } = csv.mapping;
-  const used = COLUMN_ROLES.flatMap((role) => columns[role] ?? []).map((place) =>
-    columnName(csv.table, place),
+  const used = COLUMN_ROLES.flatMap((role) => columns[role] ?? []).map((index) =>
+    columnName(csv.table, index),
   );
   return (
     <>

@@ -87,7 +87,7 @@ const STAMP = /^([1-9]\d{3})-?(0[1-9]|1[0-2])-?(\d\d)(?:T([01]\d|2[0-3]):?([0-5]
 export function readStamp(text = ''): { wall: number; hasTime: boolean; utc: boolean } | undefined {
   const found = STAMP.exec(text);
   if (!found) return undefined;
-  const part = (place: number) => Number(found[place] ?? 0);
+  const part = (index: number) => Number(found[index] ?? 0);
   const wall = Date.UTC(part(1), part(2) - 1, part(3), part(4), part(5), part(6));
   const dayExists = new Date(wall).getUTCDate() === part(3);
   return dayExists ? { wall, hasTime: found[4] !== undefined, utc: found[7] !== undefined } : undefined;
@@ -101,7 +101,7 @@ export function withCharactersRejoined(bytes: Uint8Array): Uint8Array {
     const first = bytes[at - 1] === CR ? at - 1 : at;
     const splitsCharacter = (bytes[first - 1] ?? 0) >= 0x80 && (bytes[at + 2] ?? 0) >> 6 === 0b10;
     if (splitsCharacter && (bytes[at + 1] === SPACE || bytes[at + 1] === TAB))
-      [first, at, at + 1].forEach((place) => folds.add(place));
+      [first, at, at + 1].forEach((index) => folds.add(index));
   }
-  return folds.size > 0 ? bytes.filter((_, place) => !folds.has(place)) : bytes;
+  return folds.size > 0 ? bytes.filter((_, index) => !folds.has(index)) : bytes;
 }

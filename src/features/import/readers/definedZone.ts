@@ -5,7 +5,7 @@ import { readStamp, type Properties } from './calendarSyntax';
 import { remembered } from './remembered';
 
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
-const LONGEST_MONTH = Array.from({ length: 31 }, (_, place) => place + 1);
+const LONGEST_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);
 const UNDERSTOOD_PART = /^(FREQ=YEARLY|INTERVAL=1|(BYMONTH|BYDAY|BYMONTHDAY|BYSETPOS|UNTIL|COUNT|WKST)=.+|)$/;
 
 interface Observance {

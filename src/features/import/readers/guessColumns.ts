@@ -35,12 +35,12 @@ export function columnsByHeader(headers: string[]): Columns {
   for (const [role, patterns] of Object.entries(HEADERS) as [ColumnRole, RegExp[]][]) {
     // Beside team columns, "Game" is a number.
     if (role === 'title' && columns.home !== undefined && columns.away !== undefined) continue;
-    const place = patterns
+    const index = patterns
       .map((pattern) => unclaimed.findIndex((key) => pattern.test(key)))
       .find((found) => found >= 0);
-    if (place === undefined) continue;
-    columns[role] = place;
-    unclaimed[place] = '';
+    if (index === undefined) continue;
+    columns[role] = index;
+    unclaimed[index] = '';
   }
   return columns;
 }
@@ -61,7 +61,7 @@ export const filledCount = ({ cells }: TableLine) => cells.filter(Boolean).lengt
 
 /** The date and time of a line, for headers in another language or none at all. */
 export function columnsByContent(line: TableLine, headers: string[] = []): Columns {
-  const cells = line.cells.map((cell, place) => (NOT_THE_START.test(headers[place] ?? '') ? '' : cell));
+  const cells = line.cells.map((cell, index) => (NOT_THE_START.test(headers[index] ?? '') ? '' : cell));
   const date = cells.findIndex(holdsDate);
   if (date < 0) return {};
   const hasOwnTime = /[1-9]/.test(splitDateAndTime(cells[date] ?? '').time);

@@ -27,13 +27,13 @@ function splitAt(text: string, separator: RegExp): [string, string] | undefined 
   return found ? [text.slice(0, found.index), text.slice(found.index + found[0].length)] : undefined;
 }
 
-function readTitle(title: string): Partial<Record<'home' | 'away' | 'level' | 'place', string>> {
+function readTitle(title: string): Partial<Record<'home' | 'away' | 'level' | 'location', string>> {
   const opponents =
     splitAt(title, VERSUS) ?? splitAt(title, title === title.toUpperCase() ? LONE_CAPITAL_V : LONE_V);
   if (opponents) {
     const [home, rest] = opponents;
-    const [away, place] = splitAt(rest, AT) ?? [rest];
-    return { home, away, place };
+    const [away, location] = splitAt(rest, AT) ?? [rest];
+    return { home, away, location };
   }
   const [away, home] = splitAt(title, AT) ?? [];
   return home ? { home, away } : { level: title };
@@ -57,7 +57,7 @@ export function importRow(start: Start, texts: Texts): ImportRow {
     homeTeam: within(MAX_LINE_LENGTH, 'Home team', oneLine(home)),
     awayTeam: within(MAX_LINE_LENGTH, 'Away team', oneLine(away)),
     assignmentLevel: within(MAX_LINE_LENGTH, 'Level', oneLine(texts.level) || titled.level),
-    location: within(MAX_LINE_LENGTH, 'Location', oneLine(texts.location) || titled.place),
+    location: within(MAX_LINE_LENGTH, 'Location', oneLine(texts.location) || titled.location),
     notes: within(MAX_NOTES_LENGTH, 'Notes', texts.notes.trim()),
     externalUid: texts.uid?.slice(0, MAX_NOTES_LENGTH) || null,
     objection: start.objection ?? (/\bcancel/i.test(texts.status) ? 'Canceled' : undefined),

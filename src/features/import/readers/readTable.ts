@@ -25,10 +25,10 @@ function parsed(text: string, delimiter: string, preview = 0) {
 }
 
 /** The line that names the most columns. One name could be chance, so it takes two. */
-function findHeader(lines: TableLine[]): { place: number; named: number } {
+function findHeader(lines: TableLine[]): { index: number; named: number } {
   const counts = lines.slice(0, TOP_LINES).map(({ cells }) => Object.keys(columnsByHeader(cells)).length);
   const named = Math.max(0, ...counts);
-  return named >= 2 ? { place: counts.indexOf(named), named } : { place: -1, named: 0 };
+  return named >= 2 ? { index: counts.indexOf(named), named } : { index: -1, named: 0 };
 }
 
 function bestDelimiter(text: string): string {
@@ -55,8 +55,8 @@ function linesOf(fileText: string): TableLine[] {
 
 /** With no known header, the header is the line above the first date, if that is more than a title. */
 function findBody(lines: TableLine[]): { headers: string[]; body: TableLine[] } {
-  const { place } = findHeader(lines);
-  if (place >= 0) return { headers: lines[place]?.cells ?? [], body: lines.slice(place + 1) };
+  const { index } = findHeader(lines);
+  if (index >= 0) return { headers: lines[index]?.cells ?? [], body: lines.slice(index + 1) };
 
   const first = lines
     .slice(0, TOP_LINES)
@@ -70,7 +70,7 @@ export function readTable(text: string): Table {
   const { headers, body } = findBody(linesOf(text));
   const repeatsHeader = ({ cells }: TableLine) =>
     headers.length > 0 &&
-    headers.every((header, place) => header.toLowerCase() === (cells[place] ?? '').toLowerCase());
+    headers.every((header, index) => header.toLowerCase() === (cells[index] ?? '').toLowerCase());
   const lines = body.filter((line) => !repeatsHeader(line));
 
   const named = columnsByHeader(headers);

@@ -17,13 +17,13 @@ export const COLUMN_ROLES = Object.keys(ROLE_NAMES) as ColumnRole[];
 
 const SHOWN_LENGTH = 60;
 
-export const columnName = ({ headers }: Table, place: number) =>
-  headers[place]?.slice(0, SHOWN_LENGTH) || `Column ${place + 1}`;
+export const columnName = ({ headers }: Table, index: number) =>
+  headers[index]?.slice(0, SHOWN_LENGTH) || `Column ${index + 1}`;
 
-export const columnExample = ({ lines }: Table, place: number) =>
-  lines.find(({ cells }) => cells[place])?.cells[place]?.slice(0, SHOWN_LENGTH) ?? '';
+export const columnExample = ({ lines }: Table, index: number) =>
+  lines.find(({ cells }) => cells[index])?.cells[index]?.slice(0, SHOWN_LENGTH) ?? '';
 
 export function columnPlaces({ headers, lines }: Table): number[] {
   const length = lines.reduce((widest, { cells }) => Math.max(widest, cells.length), headers.length);
-  return Array.from({ length }, (_, place) => place);
+  return Array.from({ length }, (_, index) => index);
 }

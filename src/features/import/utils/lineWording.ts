@@ -1,5 +1,5 @@
 import type { ImportPlan } from '@/domain/changes/imports';
-import { counted, dotted } from '@/domain/wording';
+import { pluralize, joinWithDots } from '@/domain/wording';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
 import type { PreviewLine } from './preview';
 
@@ -12,8 +12,8 @@ export function dayAndTime(instant: string): string {
 export function reasonOf({ row, standing, stored, move }: PreviewLine): string | undefined {
   if (standing === 'waiting') return 'Left for the next import';
   if (!stored) return row.objection;
-  if (standing === 'duplicate') return dotted('Duplicate', row.objection);
-  const was = dotted(dayAndTime(stored.startAt), stored.location);
+  if (standing === 'duplicate') return joinWithDots('Duplicate', row.objection);
+  const was = joinWithDots(dayAndTime(stored.startAt), stored.location);
   const effect = move ? 'Tick to update it.' : `It is ${stored.status}, so ticking adds another game.`;
   return `Changed from ${was}. ${effect}`;
 }
@@ -22,9 +22,9 @@ export function outcomeOf(
   { additions, moves }: Pick<ImportPlan, 'additions' | 'moves'>,
   left: number,
 ): string {
-  return dotted(
-    additions.length > 0 && `${counted(additions.length, 'game')} imported`,
-    moves.length > 0 && `${counted(moves.length, 'game')} updated`,
+  return joinWithDots(
+    additions.length > 0 && `${pluralize(additions.length, 'game')} imported`,
+    moves.length > 0 && `${pluralize(moves.length, 'game')} updated`,
     left > 0 && `${left} left for the next import`,
   );
 }

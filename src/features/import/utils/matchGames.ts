@@ -21,7 +21,7 @@ function traitsOf({ startAt, homeTeam, awayTeam, assignmentLevel, location, exte
     teams: names.sort().join('\n'),
     teamsKnown: names.every(Boolean),
     level: nameKey(assignmentLevel),
-    place: nameKey(location),
+    location: nameKey(location),
   };
 }
 
@@ -38,8 +38,10 @@ interface Likeness {
 const LIKENESSES: Likeness[] = [
   { keyOf: ({ uid, teams, level, minute }) => uid && `${uid}\n${teams}\n${level}\n${minute}`, tracked: true },
   { keyOf: ({ uid, teams, level }) => uid && `${uid}\n${teams}\n${level}`, tracked: true },
-  { keyOf: ({ minute, teams, level, place }) => `${minute}\n${teams}\n${level}\n${place}` },
-  { keyOf: ({ minute, teams, teamsKnown, place }) => `${minute}\n${teams}\n${teamsKnown ? '' : place}` },
+  { keyOf: ({ minute, teams, level, location }) => `${minute}\n${teams}\n${level}\n${location}` },
+  {
+    keyOf: ({ minute, teams, teamsKnown, location }) => `${minute}\n${teams}\n${teamsKnown ? '' : location}`,
+  },
   { keyOf: ({ uid }) => uid },
 ];
 

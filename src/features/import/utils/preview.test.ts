@@ -59,7 +59,8 @@ test('a typed game matches to the minute, case and spacing aside', () => {
 });
 
 test.each(['U13 Boys', 'TBA vs TBA'])('under the title %s the place must match too', (title) => {
-  const at = (uid: string, place: string) => calendarOf(gameEvent(uid, TWO, title, `LOCATION:${place}`));
+  const at = (uid: string, location: string) =>
+    calendarOf(gameEvent(uid, TWO, title, `LOCATION:${location}`));
   const records = imported(at('a', 'Field 1'));
   expect([at('b', 'field 1'), at('b', 'Field 2')].flatMap((text) => standings(text, records))).toEqual([
     'duplicate',

@@ -3,12 +3,12 @@ import type { ImportPlan, Move } from '@/domain/changes/imports';
 import { MAX_IMPORT_ROWS } from '@/domain/limits';
 import type { Game } from '@/domain/records';
 import { isAhead } from '@/domain/status';
-import { counted, dotted, nameKey } from '@/domain/wording';
+import { pluralize, joinWithDots, nameKey } from '@/domain/wording';
 import type { ImportRow } from '../types';
 import { matchGames, minuteOf, type Match } from './matchGames';
 
 export interface PreviewLine {
-  /** The row's place in its file. */
+  /** The row's index in its file. */
   key: number;
   row: ImportRow;
   /** Only a new line starts ticked. One that is `waiting` is new, but past the cap. */
@@ -59,9 +59,9 @@ export const startsTicked = ({ standing }: PreviewLine) => standing === 'new';
 export function previewSummary(lines: PreviewLine[]): string {
   function tally(standings: PreviewLine['standing'][], one: string, many = one) {
     const count = lines.filter(({ standing }) => standings.includes(standing)).length;
-    return count > 0 && counted(count, one, many);
+    return count > 0 && pluralize(count, one, many);
   }
-  return dotted(
+  return joinWithDots(
     tally(['new', 'waiting'], 'new'),
     tally(['duplicate'], 'duplicate', 'duplicates'),
     tally(['changed'], 'changed'),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { payerLabel, type Debtor } from '@/domain/payers';
-import { counted, dotted } from '@/domain/wording';
+import { pluralize, joinWithDots } from '@/domain/wording';
 import { Row } from '@/shared/components/ui/Row';
 import { useMoney } from '@/shared/hooks/useMoney';
 
@@ -12,7 +12,9 @@ export function DebtorRow({ debtor: { name, owed, gameCount, daysWaiting } }: { 
       testID="payer-row"
       tone="yellow"
       title={payerLabel(name)}
-      details={[dotted(counted(gameCount, 'game'), `${counted(daysWaiting, 'day')} since the oldest`)]}
+      details={[
+        joinWithDots(pluralize(gameCount, 'game'), `${pluralize(daysWaiting, 'day')} since the oldest`),
+      ]}
       figure={money(owed)}
       onPress={() => navigation.navigate('Payer', { payer: name })}
     />

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { dayOfMonthNumber } from '@/domain/calendar';
 import type { Season } from '@/domain/season';
 import { earnedByMonth } from '@/domain/totals';
@@ -20,9 +20,9 @@ function axisStep(highest: number): number {
 
 const shortNumber = (value: number) => (value < 1000 ? String(value) : `${value / 1000}k`);
 
-export function EarningsChart({ accounts, season }: { accounts: Account[]; season: Season }) {
+export function EarningsChart({ balances, season }: { balances: GameBalance[]; season: Season }) {
   const money = useMoney();
-  const months = earnedByMonth(accounts, season);
+  const months = earnedByMonth(balances, season);
   const best = maxBy(months, 'earned');
   if (!best?.earned) return <EmptyLine text="Monthly earnings appear once a game with a fee is completed." />;
   const step = axisStep(best.earned / 100);

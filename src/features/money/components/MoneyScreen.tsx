@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isUnpaid, type Account } from '@/domain/accounts';
+import { isUnpaid, type GameBalance } from '@/domain/balances';
 import { debtorsIn, type Debtor } from '@/domain/payers';
 import { inSeason } from '@/domain/totals';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
@@ -11,29 +11,29 @@ import { Row } from '@/shared/components/ui/Row';
 import { SeasonStepper } from '@/shared/components/ui/SeasonStepper';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import type { ScreenProps } from '@/shared/config/routes';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { useCurrentSeason, useToday } from '@/state/today';
 import { DebtorRow } from './DebtorRow';
 import { EarningsChart } from './EarningsChart';
 import { SeasonTotals } from './SeasonTotals';
 
-type Entry = Debtor | 'seasonSection' | Account;
+type Entry = Debtor | 'seasonSection' | GameBalance;
 
 const keyOf = (entry: Entry) =>
   typeof entry === 'string' ? entry : 'game' in entry ? `game ${entry.game.id}` : `payer ${entry.name}`;
 
 export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
   const [season, setSeason] = useState(useCurrentSeason());
-  const accounts = useAccounts();
-  const debtors = debtorsIn(accounts, useToday());
-  const ofSeason = inSeason(accounts, season);
+  const balances = useBalances();
+  const debtors = debtorsIn(balances, useToday());
+  const ofSeason = inSeason(balances, season);
   const unpaid = ofSeason.filter(isUnpaid);
   const entries: Entry[] = [...debtors, 'seasonSection', ...unpaid];
 
   const header = (
     <>
       <SeasonStepper season={season} onChange={setSeason} />
-      <SeasonTotals accounts={accounts} season={season} />
+      <SeasonTotals balances={balances} season={season} />
       <SectionHeading title="Who owes me" note="All seasons" />
       {debtors.length === 0 && <EmptyLine text="Nobody owes you anything." />}
     </>
@@ -46,7 +46,7 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
         title="Payments received"
         onPress={() => navigation.navigate('PaymentsReceived', { season: String(season) })}
       />
-      <EarningsChart accounts={ofSeason} season={season} />
+      <EarningsChart balances={ofSeason} season={season} />
       <SectionHeading title="Unpaid games" note="Oldest first" />
       {unpaid.length === 0 && <EmptyLine text="Nothing is outstanding in this season." />}
     </View>
@@ -62,7 +62,7 @@ export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
           typeof entry === 'string' ? (
             seasonSection
           ) : 'game' in entry ? (
-            <GameRow account={entry} />
+            <GameRow gameBalance={entry} />
           ) : (
             <DebtorRow debtor={entry} />
           )

@@ -2,12 +2,12 @@ import { payerLabel, unpaidGamesOf } from '@/domain/payers';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import type { ScreenProps } from '@/shared/config/routes';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { UnpaidGames } from './UnpaidGames';
 
 export function PayerScreen({ navigation, route }: ScreenProps<'Payer'>) {
   const { payer } = route.params;
-  const unpaid = unpaidGamesOf(useAccounts(), payer);
+  const unpaid = unpaidGamesOf(useBalances(), payer);
   const record = (
     <Button
       grow

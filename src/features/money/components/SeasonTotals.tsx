@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import type { Season } from '@/domain/season';
 import { inSeason, totalOutstanding, totalsOf, unpaidOutside } from '@/domain/totals';
 import { AmountTile } from '@/shared/components/ui/AmountTile';
@@ -10,13 +10,13 @@ import { Row } from '@/shared/components/ui/Row';
 import { Text } from '@/shared/components/ui/Text';
 import { useMoney } from '@/shared/hooks/useMoney';
 
-export function SeasonTotals({ accounts, season }: { accounts: Account[]; season: Season }) {
+export function SeasonTotals({ balances, season }: { balances: GameBalance[]; season: Season }) {
   const navigation = useNavigation();
   const money = useMoney();
   const { earned, paid, outstanding, upcoming, overpaid, paidAhead, owedAhead } = totalsOf(
-    inSeason(accounts, season),
+    inSeason(balances, season),
   );
-  const owedElsewhere = totalOutstanding(unpaidOutside(accounts, season));
+  const owedElsewhere = totalOutstanding(unpaidOutside(balances, season));
   const ifAny = (cents: number) => (cents > 0 ? money(cents) : undefined);
 
   return (

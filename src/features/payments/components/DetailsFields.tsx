@@ -3,7 +3,7 @@ import type { PaymentDetails } from '@/domain/changes/payments';
 import { PAY_METHODS } from '@/domain/records';
 import { METHOD_NAMES } from '@/domain/wording';
 import { ChipField } from '@/shared/components/forms/ChipField';
-import { ClockField } from '@/shared/components/forms/ClockField';
+import { DateTimeField } from '@/shared/components/forms/DateTimeField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { TextField } from '@/shared/components/forms/TextField';
 import type { Form } from '@/shared/components/forms/useForm';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function DetailsFields({ form, amount }: Props) {
-  const date = <ClockField mode="date" label="Date" {...form.field('paidOn')} />;
+  const date = <DateTimeField mode="date" label="Date" {...form.field('paidOn')} />;
   return (
     <>
       {amount ? (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { compareDates } from '@/domain/calendar';
 import type { Payment } from '@/domain/records';
-import { dotted, METHOD_NAMES } from '@/domain/wording';
+import { joinWithDots, METHOD_NAMES } from '@/domain/wording';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { Row } from '@/shared/components/ui/Row';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
@@ -10,7 +10,7 @@ import { useMoney } from '@/shared/hooks/useMoney';
 import { formatDate } from '@/shared/utils/formatDate';
 import { EditPaymentSheet } from './EditPaymentSheet';
 
-export function GamePayments({ payments }: { payments: Payment[] }) {
+export function GamePayments({ payments }: { payments: readonly Payment[] }) {
   const money = useMoney();
   const [editing, setEditing] = useState<Payment>();
   return (
@@ -24,7 +24,7 @@ export function GamePayments({ payments }: { payments: Payment[] }) {
             icon="cash-outline"
             tone="green"
             title={METHOD_NAMES[payment.method]}
-            details={[dotted(formatDate(payment.paidOn), payment.note)]}
+            details={[joinWithDots(formatDate(payment.paidOn), payment.note)]}
             figure={money(payment.amount)}
             onPress={() => setEditing(payment)}
           />

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { settle, totalPaid, type Account } from '@/domain/accounts';
+import { settle, type GameBalance } from '@/domain/balances';
+import { totalAmount } from '@/domain/sums';
 import { readOrNull } from '@/domain/inputs';
 import { amountDraft } from '@/domain/numberText';
 import type { Payment } from '@/domain/records';
 import { gameTitle } from '@/domain/wording';
+import { useEndsUndoOffer } from '@/shared/components/feedback/toastStore';
 import { TextField } from '@/shared/components/forms/TextField';
 import { useForm } from '@/shared/components/forms/useForm';
 import { Sheet } from '@/shared/components/layout/Sheet';
@@ -16,7 +18,7 @@ import { Remaining } from './Remaining';
 
 interface Props {
   title: string;
-  account: Account;
+  gameBalance: GameBalance;
   /** What the sheet opens with: a saved payment or a new one. */
   payment: Payment;
   onSave?: (payment: Payment, sheet: SheetControl) => void;
@@ -29,10 +31,18 @@ function saveAndClose(payment: Payment, sheet: SheetControl) {
   sheet.close();
 }
 
-export function PaymentSheet({ title, account, payment, onSave = saveAndClose, onClosed, children }: Props) {
+export function PaymentSheet({
+  title,
+  gameBalance,
+  payment,
+  onSave = saveAndClose,
+  onClosed,
+  children,
+}: Props) {
   const sheet = useSheet(onClosed);
+  useEndsUndoOffer();
   const form = useForm({ amount: amountDraft(payment.amount), ...detailsOf(payment) }, paymentSchema);
-  const paidOtherwise = totalPaid(account.payments.filter(({ id }) => id !== payment.id));
+  const paidOtherwise = totalAmount(gameBalance.payments.filter(({ id }) => id !== payment.id));
   const typed = readOrNull(amountSchema, form.values.amount) ?? 0;
 
   function save() {
@@ -42,7 +52,7 @@ export function PaymentSheet({ title, account, payment, onSave = saveAndClose, o
 
   const footer = (
     <>
-      <Remaining {...settle(account.game.fee, paidOtherwise + typed)} />
+      <Remaining {...settle(gameBalance.due, paidOtherwise + typed)} />
       <Button label="Save payment" onPress={save} />
     </>
   );
@@ -51,7 +61,7 @@ export function PaymentSheet({ title, account, payment, onSave = saveAndClose, o
     <Sheet
       control={sheet}
       title={title}
-      subtitle={gameTitle(account.game)}
+      subtitle={gameTitle(gameBalance.game)}
       icon="cash-outline"
       footer={footer}
       holdsDraft={form.changed}

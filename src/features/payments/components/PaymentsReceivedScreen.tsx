@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { totalPaid } from '@/domain/accounts';
+import { totalAmount } from '@/domain/sums';
 import { paidByMethod, receiptsFor, type Receipt } from '@/domain/receipts';
 import type { Payment } from '@/domain/records';
 import { inSeason } from '@/domain/totals';
-import { counted, dotted, gameTitle, METHOD_NAMES } from '@/domain/wording';
+import { pluralize, joinWithDots, gameTitle, METHOD_NAMES } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
@@ -13,9 +13,9 @@ import { Row } from '@/shared/components/ui/Row';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatDate, formatSeasonRange } from '@/shared/utils/formatDate';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
-import { lumpName } from '../utils/paymentDraft';
+import { receiptNoun } from '../utils/paymentDraft';
 import { EditPaymentSheet } from './EditPaymentSheet';
 
 const GAMES_NAMED = 3;
@@ -28,11 +28,11 @@ function ReceiptRow({ receipt, onPress }: { receipt: Receipt; onPress: () => voi
   return (
     <Row
       tone="green"
-      title={dotted(METHOD_NAMES[lead.method], games[0]?.payer)}
+      title={joinWithDots(METHOD_NAMES[lead.method], games[0]?.payer)}
       figure={money(amount)}
       details={[
-        dotted(formatDate(lead.paidOn), games.length > 1 && counted(games.length, 'game'), lead.note),
-        amount < wholeAmount && `${money(amount)} of a ${money(wholeAmount)} ${lumpName(lead)}`,
+        joinWithDots(formatDate(lead.paidOn), games.length > 1 && pluralize(games.length, 'game'), lead.note),
+        amount < wholeAmount && `${money(amount)} of a ${money(wholeAmount)} ${receiptNoun(lead)}`,
         named + more,
       ]}
       onPress={onPress}
@@ -43,18 +43,20 @@ function ReceiptRow({ receipt, onPress }: { receipt: Receipt; onPress: () => voi
 export function PaymentsReceivedScreen({ navigation, route }: ScreenProps<'PaymentsReceived'>) {
   const season = Number(route.params.season);
   const money = useMoney();
-  const accounts = inSeason(useAccounts(), season);
+  const balances = inSeason(useBalances(), season);
   const payments = useRecords((records) => records.payments);
   const [editing, setEditing] = useState<Payment>();
-  const methods = paidByMethod(accounts);
+  const methods = paidByMethod(balances);
 
   const open = (lead: Payment) =>
-    lead.batchId === null ? setEditing(lead) : navigation.navigate('CheckDetail', { batchId: lead.batchId });
+    lead.batchId === null
+      ? setEditing(lead)
+      : navigation.navigate('ReceiptDetail', { batchId: lead.batchId });
 
   return (
     <Screen title="Payments received" subtitle={`For games of ${formatSeasonRange(season)}`}>
       <List
-        items={receiptsFor(accounts, payments)}
+        items={receiptsFor(balances, payments)}
         keyOf={({ lead }) => lead.id}
         renderRow={(receipt) => <ReceiptRow receipt={receipt} onPress={() => open(receipt.lead)} />}
         header={
@@ -62,7 +64,7 @@ export function PaymentsReceivedScreen({ navigation, route }: ScreenProps<'Payme
             {methods.map(({ method, amount }) => (
               <Fact key={method} name={METHOD_NAMES[method]} value={money(amount)} />
             ))}
-            <Fact name="Paid in all" value={money(totalPaid(methods))} tone="green" />
+            <Fact name="Paid in all" value={money(totalAmount(methods))} tone="green" />
           </Card>
         }
         empty={

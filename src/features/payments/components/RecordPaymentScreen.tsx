@@ -13,9 +13,15 @@ import { useMoney } from '@/shared/hooks/useMoney';
 import { newId } from '@/shared/services/ids';
 import type { MoneyFormat } from '@/shared/utils/moneyFormat';
 import { toggled } from '@/shared/utils/toggled';
-import { useAccounts } from '@/state/accounts';
-import { saveCheck } from '@/state/actions/payments';
-import { checkSchema, coveringAmount, planCheck, type CheckPlan, type Choices } from '../utils/checkDraft';
+import { useBalances } from '@/state/balances';
+import { saveReceipt } from '@/state/actions/payments';
+import {
+  receiptSchema,
+  coveringAmount,
+  planReceipt,
+  type ReceiptPlan,
+  type Choices,
+} from '../utils/receiptDraft';
 import { usualDetails } from '../utils/paymentDraft';
 import { DetailsFields } from './DetailsFields';
 import { Remaining } from './Remaining';
@@ -23,7 +29,7 @@ import { ShareRow } from './ShareRow';
 
 const ALL_TICKED: Choices = { unticked: [], typedShares: {} };
 
-function problemWith({ amount, shares, unplaced, lines }: CheckPlan, money: MoneyFormat) {
+function problemWith({ amount, shares, unplaced, lines }: ReceiptPlan, money: MoneyFormat) {
   if (shares.length === 0) return 'Tick at least one game.';
   if (lines.some(({ error }) => error)) return 'One of the shares is not an amount.';
   if (amount === 0 || unplaced === 0) return undefined;
@@ -33,17 +39,17 @@ function problemWith({ amount, shares, unplaced, lines }: CheckPlan, money: Mone
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
   const { payer } = route.params;
   const money = useMoney();
-  const unpaid = unpaidGamesOf(useAccounts(), payer);
+  const unpaid = unpaidGamesOf(useBalances(), payer);
   const [opening] = useState(() => ({
     amount: coveringAmount(unpaid, ALL_TICKED),
     ...usualDetails(),
     amountTyped: false,
     ...ALL_TICKED,
   }));
-  const form = useForm(opening, checkSchema);
+  const form = useForm(opening, receiptSchema);
   const leaveAfter = useFinishAndLeave(form);
   const { amount, amountTyped, unticked, typedShares } = form.values;
-  const plan = planCheck(unpaid, amount, { unticked, typedShares });
+  const plan = planReceipt(unpaid, amount, { unticked, typedShares });
   const problem = problemWith(plan, money);
 
   function choose(gameId: string, typed: string | undefined, nowUnticked = unticked) {
@@ -53,7 +59,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
 
   function save() {
     const details = form.validate();
-    if (details && !problem) leaveAfter(() => saveCheck(newId(), plan.shares, details));
+    if (details && !problem) leaveAfter(() => saveReceipt(newId(), plan.shares, details));
   }
 
   const amountField = (
@@ -83,7 +89,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
     >
       <List
         items={plan.lines}
-        keyOf={({ account }) => account.game.id}
+        keyOf={({ gameBalance }) => gameBalance.game.id}
         header={
           <>
             <DetailsFields form={form} amount={amountField} />
@@ -92,7 +98,7 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
         }
         empty={<EmptyLine text="This payer owes nothing." />}
         renderRow={(line) => {
-          const { id } = line.account.game;
+          const { id } = line.gameBalance.game;
           return (
             <ShareRow
               line={line}

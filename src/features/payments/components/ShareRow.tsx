@@ -1,15 +1,15 @@
 import { useWindowDimensions, View } from 'react-native';
 import { centsText } from '@/domain/numberText';
-import { dotted, gameTitle } from '@/domain/wording';
+import { joinWithDots, gameTitle } from '@/domain/wording';
 import { TextField } from '@/shared/components/forms/TextField';
-import { Tick } from '@/shared/components/forms/Tick';
+import { Checkbox } from '@/shared/components/forms/Checkbox';
 import { Text } from '@/shared/components/ui/Text';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatDay } from '@/shared/utils/formatDate';
-import type { CheckPlan } from '../utils/checkDraft';
+import type { ReceiptPlan } from '../utils/receiptDraft';
 
 interface Props {
-  line: CheckPlan['lines'][number];
+  line: ReceiptPlan['lines'][number];
   onToggle: () => void;
   onTypeShare: (text: string) => void;
 }
@@ -17,8 +17,8 @@ interface Props {
 export function ShareRow({ line, onToggle, onTypeShare }: Props) {
   const money = useMoney();
   const { fontScale } = useWindowDimensions();
-  const { account, share, typed, error, balance, over } = line;
-  const title = gameTitle(account.game);
+  const { gameBalance, share, typed, error, balance, over } = line;
+  const title = gameTitle(gameBalance.game);
   const outcome =
     over > 0 ? `${money(over)} over` : balance > 0 ? `${money(balance)} stays owed` : 'Paid in full';
   return (
@@ -27,9 +27,9 @@ export function ShareRow({ line, onToggle, onTypeShare }: Props) {
       className="flex-row flex-wrap items-center justify-end gap-3 rounded-xl bg-card p-3"
     >
       <View className="grow" style={{ flexBasis: 136 * fontScale }}>
-        <Tick
+        <Checkbox
           label={title}
-          details={[dotted(formatDay(account.startMs), `${money(account.balance)} owed`)]}
+          details={[joinWithDots(formatDay(gameBalance.startMs), `${money(gameBalance.balance)} owed`)]}
           value={share !== undefined}
           onChange={onToggle}
         />

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { calendarDateOf } from '@/domain/calendar';
 import type { PaymentDetails } from '@/domain/changes/payments';
 import { amountInput, dateInput, lineInput } from '@/domain/inputs';
@@ -24,7 +24,7 @@ export const usualDetails = (): PaymentDetails => ({
   note: '',
 });
 
-export const paymentInFull = ({ game, balance }: Account): Payment => ({
+export const paymentInFull = ({ game, balance }: GameBalance): Payment => ({
   id: newId(),
   gameId: game.id,
   amount: balance,
@@ -33,4 +33,4 @@ export const paymentInFull = ({ game, balance }: Account): Payment => ({
 });
 
 /** What to call one payment for several games. */
-export const lumpName = ({ method }: PaymentDetails) => (method === 'check' ? 'check' : 'payment');
+export const receiptNoun = ({ method }: PaymentDetails) => (method === 'check' ? 'check' : 'payment');

@@ -1,22 +1,23 @@
 import { useState } from 'react';
+import { reasonFor } from '@/domain/refusal';
 import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
-import { showToast } from '@/shared/components/feedback/toastStore';
+import { Notice } from '@/shared/components/feedback/Notice';
 import { TextField } from '@/shared/components/forms/TextField';
 import { Button } from '@/shared/components/ui/Button';
 import { deleteAllData } from '@/state/actions/wholeLedger';
 
-function erase() {
-  try {
-    deleteAllData();
-  } catch {
-    showToast('The app’s files could not be removed, so your records were kept. Try again.');
-  }
-}
-
 export function EraseButton({ label }: { label: string }) {
   const [typed, setTyped] = useState<string>();
+  const [problem, setProblem] = useState<string>();
+
+  function erase() {
+    setProblem(undefined);
+    deleteAllData().catch((error: unknown) => setProblem(reasonFor(error, 'Nothing was deleted.')));
+  }
+
   return (
     <>
+      {!!problem && <Notice kind="error" message={problem} />}
       <Button kind="destructive" icon="trash-outline" label={label} onPress={() => setTyped('')} />
       {typed !== undefined && (
         <ConfirmSheet

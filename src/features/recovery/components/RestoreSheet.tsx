@@ -1,50 +1,44 @@
-import type { Backup } from '@/domain/backup';
-import type { Records } from '@/domain/records';
-import { counted } from '@/domain/wording';
+import { holdsRecords, type Records } from '@/domain/records';
 import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
-import { showToast } from '@/shared/components/feedback/toastStore';
+import { reportRefusal } from '@/shared/components/feedback/reportRefusal';
 import { formatDay } from '@/shared/utils/formatDate';
-import { restoreBackup } from '@/state/actions/wholeLedger';
-import { useSession } from '@/state/persistence/session';
+import { restoreRecords } from '@/state/actions/wholeLedger';
+import { useStorageStatus } from '@/state/persistence/storage';
 import { useRecords } from '@/state/recordsStore';
+import { describeContents, describeLoss, type Restorable } from '../utils/restorable';
 
-const contentsOf = ({ games, payments, mileage, expenses, reviews, crew, feeds }: Records) =>
-  [
-    counted(games.length, 'game'),
-    counted(payments.length, 'payment'),
-    counted(mileage.length, 'trip'),
-    counted(expenses.length, 'expense'),
-    counted(reviews.length, 'review'),
-    counted(crew.length, 'crew member'),
-    counted(feeds.length, 'feed'),
-  ].join(', ');
+function whatComesIn({ records, losses, savedAt }: Restorable): string {
+  const contents = describeContents(records);
+  if (savedAt) return `Saved ${formatDay(new Date(savedAt))}, it holds ${contents} and your settings.`;
+  const lost = losses.map((loss) => describeLoss(loss, records)).join(', ');
+  return `Kept: ${contents}.\n\nLost: ${lost || 'nothing that the app can find'}.`;
+}
+
+const whatItReplaces = (current: Records) =>
+  holdsRecords(current) &&
+  `It replaces what is on this device: ${describeContents(current)}. Those are set aside, and Settings can bring them back.`;
 
 interface Props {
-  backup: Backup;
+  restorable: Restorable;
   onRestored?: () => void;
   onClosed: () => void;
 }
 
-export function RestoreSheet({ backup, onRestored, onClosed }: Props) {
-  const current = useRecords(contentsOf);
-  const unreadable = useSession(({ phase }) => phase === 'recovery');
-  const replaced = unreadable
-    ? 'whatever is left in the app’s storage'
-    : `what is on this device: ${current}`;
-
-  function restore() {
-    restoreBackup(backup.records);
-    showToast('Backup restored');
-    onRestored?.();
-  }
-
+export function RestoreSheet({ restorable, onRestored, onClosed }: Props) {
+  const replaced = useRecords(whatItReplaces);
+  const damaged = useStorageStatus(
+    (status) => status.phase === 'recovery' && status.trouble.kind !== 'vanished',
+  );
+  const aside = damaged
+    ? 'The raw data on this device is set aside first. Settings can save it to a file.'
+    : replaced;
   return (
     <ConfirmSheet
-      destructive
-      title="Restore this backup?"
-      message={`Saved ${formatDay(new Date(backup.savedAt))}, it holds ${contentsOf(backup.records)} and your settings.\n\nIt replaces ${replaced}.`}
-      confirmLabel="Restore"
-      onConfirm={restore}
+      destructive={!!replaced}
+      title={restorable.savedAt ? 'Restore this backup?' : 'Open what can be read?'}
+      message={[whatComesIn(restorable), aside].filter(Boolean).join('\n\n')}
+      confirmLabel={restorable.savedAt ? 'Restore' : 'Open'}
+      onConfirm={() => restoreRecords(restorable.records).then(onRestored, reportRefusal)}
       onClosed={onClosed}
     />
   );

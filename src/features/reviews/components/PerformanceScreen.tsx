@@ -6,7 +6,7 @@ import {
   type ReviewedGame,
 } from '@/domain/reviews';
 import { sportOf } from '@/domain/sports';
-import { counted, dotted, gameTitle } from '@/domain/wording';
+import { pluralize, joinWithDots, gameTitle } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
@@ -17,7 +17,7 @@ import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatDay } from '@/shared/utils/formatDate';
-import { useAccounts } from '@/state/accounts';
+import { useBalances } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 import { RatingChart } from './RatingChart';
 
@@ -28,7 +28,7 @@ function Overview({ reviewed }: { reviewed: ReviewedGame[] }) {
       <SectionHeading title="By sport" />
       {averagesBySport(reviewed.map(({ review }) => review)).map(({ sport, count, position, crew }) => (
         <Card key={sport}>
-          <Text variant="cardTitle">{dotted(sportOf(sport).name, counted(count, 'review'))}</Text>
+          <Text variant="cardTitle">{joinWithDots(sportOf(sport).name, pluralize(count, 'review'))}</Text>
           <Fact name="Position" value={ratingText(position)} />
           <Fact name="Crew" value={ratingText(crew)} />
         </Card>
@@ -40,7 +40,7 @@ function Overview({ reviewed }: { reviewed: ReviewedGame[] }) {
 
 export function PerformanceScreen({ navigation }: ScreenProps<'Performance'>) {
   const reviewed = reviewedGames(
-    useAccounts(),
+    useBalances(),
     useRecords(({ reviews }) => reviews),
   );
   return (
@@ -56,10 +56,10 @@ export function PerformanceScreen({ navigation }: ScreenProps<'Performance'>) {
             advice="Open a completed game and start its review."
           />
         }
-        renderRow={({ account, review }) => (
+        renderRow={({ gameBalance, review }) => (
           <Row
-            title={gameTitle(account.game)}
-            details={[dotted(sportOf(review.sport).name, formatDay(account.startMs))]}
+            title={gameTitle(gameBalance.game)}
+            details={[joinWithDots(sportOf(review.sport).name, formatDay(gameBalance.startMs))]}
             figure={ratingText(averageRating([review]))}
             onPress={() => navigation.navigate('ReviewDetail', { gameId: review.gameId })}
           />

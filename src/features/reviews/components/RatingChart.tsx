@@ -7,7 +7,7 @@ const SIDE_ROOM = 12;
 
 export function RatingChart({ reviewed }: { reviewed: ReviewedGame[] }) {
   const { per, points } = ratingTrend(reviewed);
-  const ends = [reviewed[0], reviewed.at(-1)].map((one) => formatDay(one?.account.startMs ?? 0));
+  const ends = [reviewed[0], reviewed.at(-1)].map((one) => formatDay(one?.gameBalance.startMs ?? 0));
   return (
     <ChartCard
       title="Average rating"

@@ -1,7 +1,7 @@
 import { averageRating, ratingText, reviewOf } from '@/domain/reviews';
 import { sportOf } from '@/domain/sports';
-import { dotted, gameTitle } from '@/domain/wording';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { joinWithDots, gameTitle } from '@/domain/wording';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
@@ -9,20 +9,20 @@ import { Fact } from '@/shared/components/ui/Fact';
 import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatDay } from '@/shared/utils/formatDate';
-import { useAccount } from '@/state/accounts';
+import { useGameBalance } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 import { AnswersByScope } from './AnswersByScope';
 
 export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDetail'>) {
   const { gameId } = route.params;
-  const account = useAccount(gameId);
+  const gameBalance = useGameBalance(gameId);
   const review = useRecords(({ reviews }) => reviewOf(reviews, gameId));
-  if (!account || !review) return <GoneScreen what="review" />;
+  if (!gameBalance || !review) return <GoneScreen what="review" />;
 
   return (
     <Screen
-      title={gameTitle(account.game)}
-      subtitle={dotted(`${sportOf(review.sport).name} review`, formatDay(account.startMs))}
+      title={gameTitle(gameBalance.game)}
+      subtitle={joinWithDots(`${sportOf(review.sport).name} review`, formatDay(gameBalance.startMs))}
       footer={<Button grow label="Edit" onPress={() => navigation.navigate('ReviewEditor', { gameId })} />}
     >
       <Scroll>

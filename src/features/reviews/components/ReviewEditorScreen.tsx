@@ -9,13 +9,13 @@ import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { TextField } from '@/shared/components/forms/TextField';
 import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
 import { useForm } from '@/shared/components/forms/useForm';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { GoneScreen } from '@/shared/components/layout/Screen';
 import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
 import { newId } from '@/shared/services/ids';
-import { useAccount } from '@/state/accounts';
-import { saveReview } from '@/state/actions/reviews';
+import { useGameBalance } from '@/state/balances';
+import { saveEntry } from '@/state/actions/entries';
 import { useRecords } from '@/state/recordsStore';
 import { AnswersByScope } from './AnswersByScope';
 
@@ -57,7 +57,7 @@ function ReviewForm({ game, saved }: { game: Game; saved: Review | undefined }) 
       sport: game.sport,
       completedAt: new Date().toISOString(),
     };
-    if (entered) leaveAfter(() => saveReview({ ...review, ...entered }));
+    if (entered) leaveAfter(() => saveEntry('reviews', { ...review, ...entered }));
   }
 
   return (
@@ -91,7 +91,7 @@ function ReviewForm({ game, saved }: { game: Game; saved: Review | undefined }) 
 
 export function ReviewEditorScreen({ route }: ScreenProps<'ReviewEditor'>) {
   const { gameId } = route.params;
-  const game = useAccount(gameId)?.game;
+  const game = useGameBalance(gameId)?.game;
   const saved = useRecords(({ reviews }) => reviewOf(reviews, gameId));
   return game && wasPlayed(game.status) ? (
     <ReviewForm game={game} saved={saved} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { backupText } from '@/domain/backup';
 import { calendarDateOf } from '@/domain/calendar';
 import { freeGamesSentence } from '@/domain/freeLimit';
-import { EraseButton, RestoreBackupButton } from '@/features/recovery';
+import { EraseButton, KeptCopies, RestoreBackupButton } from '@/features/recovery';
 import { Button } from '@/shared/components/ui/Button';
 import { Row } from '@/shared/components/ui/Row';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
@@ -39,6 +39,7 @@ export function DataSection({ onRestored }: { onRestored: () => void }) {
       />
       <Button kind="quiet" icon="save-outline" label="Save a backup" onPress={saveBackup} />
       <RestoreBackupButton onRestored={onRestored} />
+      <KeptCopies onRestored={onRestored} />
       <EraseButton label="Delete all data" />
     </View>
   );

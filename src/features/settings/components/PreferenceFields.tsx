@@ -1,5 +1,5 @@
 import { CURRENCY_NAMES } from '@/domain/currencies';
-import { dotted } from '@/domain/wording';
+import { joinWithDots } from '@/domain/wording';
 import { SelectField } from '@/shared/components/forms/SelectField';
 import { SportsField } from '@/shared/components/forms/SportFields';
 import { TextField } from '@/shared/components/forms/TextField';
@@ -18,7 +18,7 @@ export function PreferenceFields({ form }: { form: PreferencesForm }) {
       <SelectField
         label="Currency"
         options={Object.keys(CURRENCY_NAMES)}
-        nameOf={(code) => dotted(code, CURRENCY_NAMES[code])}
+        nameOf={(code) => joinWithDots(code, CURRENCY_NAMES[code])}
         {...form.field('currency')}
       />
     </>

@@ -3,11 +3,10 @@ import { dayOfMonthNumber, monthNumberOfDate } from '@/domain/calendar';
 import type { Settings } from '@/domain/records';
 import { seasonOfMonth } from '@/domain/season';
 import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
-import { showToast } from '@/shared/components/feedback/toastStore';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { SelectField } from '@/shared/components/forms/SelectField';
 import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatMonthName, formatSeasonRange } from '@/shared/utils/formatDate';
 import { saveSettings } from '@/state/actions/settings';
@@ -17,7 +16,7 @@ import { usePreferencesForm } from '../hooks/usePreferencesForm';
 import { DataSection } from './DataSection';
 import { PreferenceFields } from './PreferenceFields';
 
-const MONTHS = Array.from({ length: 12 }, (_, place) => place + 1);
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const JANUARY_2000 = 2000 * 12;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -27,11 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const [relabeling, setRelabeling] = useState<Settings>();
   const season = seasonOfMonth(monthNumberOfDate(useToday()), form.values.seasonStartMonth);
 
-  const apply = (settings: Settings) =>
-    leaveAfter(() => {
-      saveSettings(settings);
-      showToast('Settings saved');
-    });
+  const apply = (settings: Settings) => leaveAfter(() => saveSettings(settings));
 
   function save() {
     const settings = form.validate();

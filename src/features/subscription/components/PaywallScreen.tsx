@@ -4,7 +4,7 @@ import { FREE_GAMES, freeGamesSentence } from '@/domain/freeLimit';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { Notice } from '@/shared/components/feedback/Notice';
 import { showToast } from '@/shared/components/feedback/toastStore';
-import { Scroll } from '@/shared/components/layout/Frame';
+import { Scroll } from '@/shared/components/layout/Scroll';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import { Row } from '@/shared/components/ui/Row';

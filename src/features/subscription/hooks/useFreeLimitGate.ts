@@ -1,22 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import { needsPro } from '@/domain/changes/games';
-import type { Game } from '@/domain/records';
-import { currentRecords } from '@/state/recordsStore';
+import { NeedsPro } from '@/domain/freeLimit';
+import { reportRefusal } from '@/shared/components/feedback/reportRefusal';
+import type { SheetControl } from '@/shared/components/layout/useSheet';
 
-export const isGated = (game: Game) => needsPro(currentRecords(), game, new Date());
+interface Options {
+  /** The sheet that the save came from, which must be off the screen before the Paywall shows. */
+  sheet?: SheetControl;
+  /** The user left the Paywall without Pro. */
+  onDismissed?: () => void;
+}
 
-/** Runs `save` at once, or after the user comes back from the Paywall with Pro. */
+function hitsTheLimit(save: () => void): boolean {
+  try {
+    save();
+  } catch (error) {
+    if (error instanceof NeedsPro) return true;
+    reportRefusal(error);
+  }
+  return false;
+}
+
+/** Runs `save`. If its commit needs Pro, opens the Paywall and runs it again when the user comes back. */
 export function useFreeLimitGate() {
   const navigation = useNavigation();
-  return (game: Game, save: () => void, onDismissed?: () => void) => {
-    if (!isGated(game)) return save();
-    // A second tap while the Paywall is opening must not queue the save twice.
-    if (!navigation.isFocused()) return;
-    const stopListening = navigation.addListener('focus', () => {
-      stopListening();
-      if (isGated(game)) onDismissed?.();
-      else save();
-    });
-    navigation.navigate('Paywall');
+
+  return (save: () => void, { sheet, onDismissed }: Options = {}) => {
+    function openPaywall() {
+      // A second tap while the Paywall is opening must not queue the save twice.
+      if (!navigation.isFocused()) return;
+      const stopListening = navigation.addListener('focus', () => {
+        stopListening();
+        if (hitsTheLimit(save)) onDismissed?.();
+      });
+      navigation.navigate('Paywall');
+    }
+
+    if (!hitsTheLimit(save)) return;
+    if (sheet) sheet.close(openPaywall);
+    else openPaywall();
   };
 }

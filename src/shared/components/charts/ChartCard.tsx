@@ -11,7 +11,7 @@ import type * as Charts from './giftedCharts';
 const AXIS_WIDTH = 36;
 const AXIS_TEXT = { color: colors.muted, fontSize: 12, fontFamily: 'Inter_400Regular' };
 
-const lookAt = (width: number) => ({
+const chartProps = (width: number) => ({
   width,
   height: 120,
   disableScroll: true,
@@ -30,11 +30,11 @@ interface Props {
   /** The chart's figures in words, for those who cannot see it. */
   description: string;
   caption: string;
-  children: (charts: typeof Charts, look: ReturnType<typeof lookAt>) => ReactNode;
+  children: (charts: typeof Charts, look: ReturnType<typeof chartProps>) => ReactNode;
 }
 
 export function ChartCard({ title, description, caption, children }: Props) {
-  const look = lookAt(useColumnWidth() - 32 - AXIS_WIDTH);
+  const look = chartProps(useColumnWidth() - 32 - AXIS_WIDTH);
   return (
     <Card>
       <Text variant="cardTitle">{title}</Text>

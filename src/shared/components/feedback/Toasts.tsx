@@ -5,19 +5,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { dismissToast, LIFETIME_MS, useToasts, type Place } from './toastStore';
+import { dismissToast, LIFETIME_MS, useToasts, type ToastSlot } from './toastStore';
 
 // Clear of footers and the floating button, so a second tap on Save cannot land on Undo.
 const ABOVE_FOOTER = 84;
 
-function ToastAt({ place }: { place: Place }) {
-  const toast = useToasts((toasts) => toasts[place]);
+function ToastAt({ slot }: { slot: ToastSlot }) {
+  const toast = useToasts((toasts) => toasts[slot]);
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => dismissToast(place), LIFETIME_MS[place]);
+    const timer = setTimeout(() => dismissToast(slot), LIFETIME_MS[slot]);
     return () => clearTimeout(timer);
-  }, [toast, place]);
+  }, [toast, slot]);
 
   if (!toast) return null;
   return (
@@ -26,7 +26,7 @@ function ToastAt({ place }: { place: Place }) {
         {toast.message}
       </Text>
       {toast.action && <Button kind="link" label={toast.action.label} onPress={toast.action.run} />}
-      <IconButton label="Dismiss" icon="close" onPress={() => dismissToast(place)} />
+      <IconButton label="Dismiss" icon="close" onPress={() => dismissToast(slot)} />
     </View>
   );
 }
@@ -35,8 +35,8 @@ export function Toasts() {
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="absolute inset-x-4 gap-2" style={{ bottom: bottom + ABOVE_FOOTER }}>
-      <ToastAt place="notice" />
-      <ToastAt place="offer" />
+      <ToastAt slot="notice" />
+      <ToastAt slot="offer" />
     </View>
   );
 }

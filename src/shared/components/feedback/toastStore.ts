@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 interface Toast {
@@ -5,14 +6,14 @@ interface Toast {
   action?: { label: string; run: () => void };
 }
 
-export type Place = 'notice' | 'offer';
+export type ToastSlot = 'notice' | 'offer';
 
-export const LIFETIME_MS: Record<Place, number> = { notice: 5000, offer: 10_000 };
+export const LIFETIME_MS: Record<ToastSlot, number> = { notice: 5000, offer: 60_000 };
 
-// Two places, so that a notice never pushes an Undo off the screen.
-export const useToasts = create<Partial<Record<Place, Toast>>>(() => ({}));
+// Two slots, so that a notice never pushes an Undo off the screen.
+export const useToasts = create<Partial<Record<ToastSlot, Toast>>>(() => ({}));
 
-export const dismissToast = (place: Place) => useToasts.setState({ [place]: undefined });
+export const dismissToast = (slot: ToastSlot) => useToasts.setState({ [slot]: undefined });
 
 export const showToast = (message: string) => useToasts.setState({ notice: { message } });
 
@@ -24,3 +25,6 @@ export function showOffer(message: string, label: string, run: () => void): () =
     if (useToasts.getState().offer === offer) dismissToast('offer');
   };
 }
+
+/** For a form: Undo would change the records under its draft. */
+export const useEndsUndoOffer = () => useEffect(() => dismissToast('offer'), []);

@@ -38,8 +38,8 @@ export function FieldPair({ children }: { children: [ReactNode, ReactNode] }) {
   const flexBasis = 144 * useWindowDimensions().fontScale;
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-      {children.map((field, place) => (
-        <View key={place} className="shrink grow web:min-w-min" style={{ flexBasis }}>
+      {children.map((field, index) => (
+        <View key={index} className="shrink grow web:min-w-min" style={{ flexBasis }}>
           {field}
         </View>
       ))}

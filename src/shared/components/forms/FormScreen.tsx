@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ConfirmSheet } from '../feedback/ConfirmSheet';
+import { useEndsUndoOffer } from '../feedback/toastStore';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -21,6 +22,7 @@ interface Props {
 export function FormScreen({ title, subtitle, form, saveLabel = 'Save', summary, onSave, children }: Props) {
   const navigation = useNavigation();
   const [exit, setExit] = useState<NavigationAction>();
+  useEndsUndoOffer();
   usePreventRemove(form.changed, ({ data }) => {
     if (form.isFinished()) navigation.dispatch(data.action);
     else setExit(data.action);

@@ -26,7 +26,7 @@ export interface Form<Values, Output = unknown> {
   ): Binding<Values[Key]> & { inputRef: (input: Focusable | null) => void; onNext: () => void };
   /** The stored form of the draft; or undefined, with the errors shown and the first one focused. */
   validate(): Output | undefined;
-  /** Runs the save once: the second tap of a double tap does nothing. */
+  /** Runs the save once: the second tap of a double tap does nothing. A save that throws can be tried again. */
   finish(save: () => void): void;
   isFinished(): boolean;
 }
@@ -86,7 +86,12 @@ export function useForm<Values extends object, Output>(
     finish(save) {
       if (finished.current) return;
       finished.current = true;
-      save();
+      try {
+        save();
+      } catch (error) {
+        finished.current = false;
+        throw error;
+      }
     },
     isFinished: () => finished.current,
   };

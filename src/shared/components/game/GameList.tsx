@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { List } from '../layout/List';
 import { GameRow } from './GameRow';
 
 interface Props {
-  accounts: Account[];
+  balances: GameBalance[];
   header?: ReactElement;
   empty: ReactElement;
 }
 
 /** Games of any seasons, each with its year. */
-export function GameList({ accounts, header, empty }: Props) {
+export function GameList({ balances, header, empty }: Props) {
   return (
     <List
-      items={accounts}
+      items={balances}
       keyOf={({ game }) => game.id}
-      renderRow={(account) => <GameRow account={account} showsYear />}
+      renderRow={(gameBalance) => <GameRow gameBalance={gameBalance} showsYear />}
       header={header}
       empty={empty}
     />

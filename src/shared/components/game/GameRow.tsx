@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Account } from '@/domain/accounts';
+import type { GameBalance } from '@/domain/balances';
 import { sportOf } from '@/domain/sports';
-import { dotted, gameTitle } from '@/domain/wording';
+import { joinWithDots, gameTitle } from '@/domain/wording';
 import { useMoney } from '../../hooks/useMoney';
 import { formatShortMonth, formatTime } from '../../utils/formatDate';
 import { Text } from '../ui/Text';
@@ -12,18 +12,18 @@ import { describeStanding } from './standing';
 import { StatusWord } from './StatusWord';
 
 interface Props {
-  account: Account;
+  gameBalance: GameBalance;
   /** For lists that span seasons with no month headings. */
   showsYear?: boolean;
 }
 
 // Every row has the same lines, so a long list can jump to any of them unmeasured.
-export const GameRow = memo(function GameRow({ account, showsYear }: Props) {
+export const GameRow = memo(function GameRow({ gameBalance, showsYear }: Props) {
   const navigation = useNavigation();
   const money = useMoney();
-  const { game, startMs } = account;
+  const { game, startMs } = gameBalance;
   const start = new Date(startMs);
-  const { word, tone, cents } = describeStanding(account);
+  const { word, tone, cents } = describeStanding(gameBalance);
   const hasBothTeams = game.homeTeam !== '' && game.awayTeam !== '';
   const sportName = sportOf(game.sport).name;
 
@@ -53,7 +53,7 @@ export const GameRow = memo(function GameRow({ account, showsYear }: Props) {
           </View>
         </View>
         <Text variant="caption" tone="faint" numberOfLines={1}>
-          {dotted(game.assignmentLevel, game.location, game.payer) || 'No location'}
+          {joinWithDots(game.assignmentLevel, game.location, game.payer) || 'No location'}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <StatusWord status={game.status} />

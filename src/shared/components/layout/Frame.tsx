@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface Props {
@@ -21,18 +21,5 @@ export function Frame({ header, footer, testID, children }: Props) {
         {footer && <View className="flex-row gap-3 border-t border-raised px-4 py-3">{footer}</View>}
       </KeyboardAvoidingView>
     </View>
-  );
-}
-
-/** Focusable, so that a page of plain text scrolls by keyboard too. */
-export function Scroll({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-4 p-4 pb-[90px]"
-    >
-      {children}
-    </ScrollView>
   );
 }

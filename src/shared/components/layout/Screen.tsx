@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { EmptyState } from '../feedback/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { Frame, Scroll } from './Frame';
+import { Frame } from './Frame';
+import { Scroll } from './Scroll';
 
 interface Props extends Omit<ComponentProps<typeof Frame>, 'header'> {
   title: string;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { totalPaid } from '@/domain/accounts';
+import { totalAmount } from '@/domain/sums';
 import { byId } from '@/domain/changes/lists';
 import type { PaymentDetails } from '@/domain/changes/payments';
 import { sharesOf } from '@/domain/receipts';
 import type { Payment } from '@/domain/records';
-import { counted, gameTitle, METHOD_NAMES } from '@/domain/wording';
+import { pluralize, gameTitle, METHOD_NAMES } from '@/domain/wording';
 import { useForm } from '@/shared/components/forms/useForm';
 import { List } from '@/shared/components/layout/List';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
@@ -18,9 +18,9 @@ import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatDate, formatDay } from '@/shared/utils/formatDate';
-import { deleteCheck, saveCheckDetails } from '@/state/actions/payments';
+import { deleteReceipt, saveReceiptDetails } from '@/state/actions/payments';
 import { useRecords } from '@/state/recordsStore';
-import { detailsOf, detailsSchema, lumpName } from '../utils/paymentDraft';
+import { detailsOf, detailsSchema, receiptNoun } from '../utils/paymentDraft';
 import { DetailsFields } from './DetailsFields';
 import { EditPaymentSheet } from './EditPaymentSheet';
 
@@ -39,14 +39,14 @@ function DetailsSheet({
   function save() {
     const entered = form.validate();
     if (!entered) return;
-    form.finish(() => saveCheckDetails(batchId, entered));
+    form.finish(() => saveReceiptDetails(batchId, entered));
     sheet.close();
   }
 
   return (
     <Sheet
       control={sheet}
-      title={`Edit ${lumpName(details)}`}
+      title={`Edit ${receiptNoun(details)}`}
       icon="cash-outline"
       holdsDraft={form.changed}
       footer={<Button label="Save payment" onPress={save} />}
@@ -56,7 +56,7 @@ function DetailsSheet({
   );
 }
 
-export function CheckDetailScreen({ navigation, route }: ScreenProps<'CheckDetail'>) {
+export function ReceiptDetailScreen({ navigation, route }: ScreenProps<'ReceiptDetail'>) {
   const { batchId } = route.params;
   const money = useMoney();
   const { games, payments } = useRecords();
@@ -68,11 +68,11 @@ export function CheckDetailScreen({ navigation, route }: ScreenProps<'CheckDetai
   const stopEditing = () => setEditing(undefined);
   const remove = () => {
     navigation.goBack();
-    deleteCheck(batchId);
+    deleteReceipt(batchId);
   };
   const footer = (
     <>
-      <Button grow kind="destructive" label={`Delete ${lumpName(lead)}`} onPress={remove} />
+      <Button grow kind="destructive" label={`Delete ${receiptNoun(lead)}`} onPress={remove} />
       <Button grow kind="quiet" label="Edit" onPress={() => setEditing('details')} />
     </>
   );
@@ -85,11 +85,11 @@ export function CheckDetailScreen({ navigation, route }: ScreenProps<'CheckDetai
         header={
           <>
             <Card>
-              <Fact name="Amount" value={money(totalPaid(shares))} tone="green" />
+              <Fact name="Amount" value={money(totalAmount(shares))} tone="green" />
               <Fact name="Date" value={formatDate(lead.paidOn)} />
               <Fact name="Note" value={lead.note} />
             </Card>
-            <SectionHeading title={counted(shares.length, 'game')} note="Tap one to change its share" />
+            <SectionHeading title={pluralize(shares.length, 'game')} note="Tap one to change its share" />
           </>
         }
         renderRow={(share) => {

@@ -1,3 +1,5 @@
+import { sumOf } from '@/domain/sums';
+
 // On a reload the old page lets go of the lock a moment after the new one asks.
 const PATIENCE_MS = 400;
 let held: Promise<void> | undefined;
@@ -19,4 +21,17 @@ export function becomeOnlyWriter(onLockedOut: (reason: string) => void): Promise
     });
   });
   return held;
+}
+
+// Chromium allows an address this many characters, keys included.
+const CAPACITY = 5 * 1024 * 1024;
+
+export const isNearlyFull = () =>
+  sumOf(Object.entries<string>(localStorage), ([key, value]) => key.length + value.length) > 0.8 * CAPACITY;
+
+/** Returns a function that stops asking. */
+export function askBeforeLeaving(hasUnsavedChanges: () => boolean): () => void {
+  const ask = (event: BeforeUnloadEvent) => hasUnsavedChanges() && event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
 }

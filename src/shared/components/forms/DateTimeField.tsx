@@ -20,17 +20,17 @@ const MODES = {
   },
 } as const;
 
-export interface ClockFieldProps extends FieldProps<string> {
+export interface DateTimeFieldProps extends FieldProps<string> {
   mode: keyof typeof MODES;
 }
 
-const pickerProps = ({ mode, value, onChange }: ClockFieldProps) => ({
+const pickerProps = ({ mode, value, onChange }: DateTimeFieldProps) => ({
   mode,
   value: MODES[mode].read(value),
   onValueChange: (_event: unknown, picked: Date) => onChange(MODES[mode].write(picked)),
 });
 
-function WheelSheet({ onClosed, ...field }: ClockFieldProps & { onClosed: () => void }) {
+function WheelSheet({ onClosed, ...field }: DateTimeFieldProps & { onClosed: () => void }) {
   const sheet = useSheet(onClosed);
   const done = <Button label="Done" onPress={sheet.close} />;
   return (
@@ -41,7 +41,7 @@ function WheelSheet({ onClosed, ...field }: ClockFieldProps & { onClosed: () => 
 }
 
 /** A calendar date or a clock time, from the phone's own picker. */
-export function ClockField(props: ClockFieldProps) {
+export function DateTimeField(props: DateTimeFieldProps) {
   const { label, error, hint, mode, value } = props;
   const [wheelOpen, setWheelOpen] = useState(false);
   const open = () =>

@@ -9,7 +9,7 @@ interface Props extends Pick<FieldProps<boolean>, 'label' | 'value' | 'onChange'
   disabled?: boolean;
 }
 
-export function Tick({ label, value, onChange, details = [], disabled }: Props) {
+export function Checkbox({ label, value, onChange, details = [], disabled }: Props) {
   // react-native-web presses only buttons with the space bar.
   const toggleOnSpace = (event: Pick<KeyboardEvent, 'key' | 'preventDefault'>) => {
     if (event.key !== ' ' || disabled) return;

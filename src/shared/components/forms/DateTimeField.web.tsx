@@ -1,7 +1,7 @@
-import type { ClockFieldProps } from './ClockField';
+import type { DateTimeFieldProps } from './DateTimeField';
 import { Field, INPUT_TEXT, inputBox } from './Field';
 
-export function ClockField({ mode, value, onChange, ...field }: ClockFieldProps) {
+export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps) {
   return (
     <Field {...field}>
       <input

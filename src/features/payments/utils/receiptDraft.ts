@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { settle, sumOf, type Account } from '@/domain/accounts';
+import { settle, type GameBalance } from '@/domain/balances';
+import { sumOf } from '@/domain/sums';
 import { optionalAmountInput, readOrNull } from '@/domain/inputs';
 import { amountDraft } from '@/domain/numberText';
 import { amountToCover, splitPayment, type Claim } from '@/domain/splitPayment';
@@ -10,7 +11,7 @@ const shareSchema = optionalAmountInput(device.groupingMark);
 
 const problemIn = (typed = '') => v.safeParse(shareSchema, typed).issues?.[0].message;
 
-export const checkSchema = v.object({
+export const receiptSchema = v.object({
   ...paymentSchema.entries,
   /** Until the user types an amount, it follows the ticked games. */
   amountTyped: v.boolean(),
@@ -18,9 +19,9 @@ export const checkSchema = v.object({
   typedShares: v.record(v.string(), v.optional(v.string())),
 });
 
-export type Choices = Pick<v.InferInput<typeof checkSchema>, 'unticked' | 'typedShares'>;
+export type Choices = Pick<v.InferInput<typeof receiptSchema>, 'unticked' | 'typedShares'>;
 
-function claimsOf(unpaid: Account[], { unticked, typedShares }: Choices): Claim[] {
+function claimsOf(unpaid: GameBalance[], { unticked, typedShares }: Choices): Claim[] {
   return unpaid
     .filter(({ game }) => !unticked.includes(game.id))
     .map(({ game, balance }) => {
@@ -33,19 +34,19 @@ function claimsOf(unpaid: Account[], { unticked, typedShares }: Choices): Claim[
     });
 }
 
-export const coveringAmount = (unpaid: Account[], choices: Choices) =>
+export const coveringAmount = (unpaid: GameBalance[], choices: Choices) =>
   amountDraft(amountToCover(claimsOf(unpaid, choices)));
 
 /** What each game gets from the draft as it stands, and what the payer then still owes. */
-export function planCheck(unpaid: Account[], amountText: string, choices: Choices) {
+export function planReceipt(unpaid: GameBalance[], amountText: string, choices: Choices) {
   const amount = readOrNull(amountSchema, amountText) ?? 0;
   const { shares, unplaced } = splitPayment(amount, claimsOf(unpaid, choices));
   const shareByGame = new Map(shares.map((share) => [share.gameId, share.amount]));
-  const lines = unpaid.map((account) => {
-    const share = shareByGame.get(account.game.id);
-    const typed = choices.typedShares[account.game.id];
+  const lines = unpaid.map((gameBalance) => {
+    const share = shareByGame.get(gameBalance.game.id);
+    const typed = choices.typedShares[gameBalance.game.id];
     const error = problemIn(typed);
-    return { account, share, typed, error, ...settle(account.balance, share ?? 0) };
+    return { gameBalance, share, typed, error, ...settle(gameBalance.balance, share ?? 0) };
   });
   return {
     amount,
@@ -58,4 +59,4 @@ export function planCheck(unpaid: Account[], amountText: string, choices: Choice
   };
 }
 
-export type CheckPlan = ReturnType<typeof planCheck>;
+export type ReceiptPlan = ReturnType<typeof planReceipt>;

@@ -1,0 +1,110 @@
+import { monthNumberOf } from './calendar';
+import { dueFor, type Due } from './due';
+import type { Adjustment, Game, Payment, Records } from './records';
+import { wasPlayed } from './status';
+import { totalAmount } from './sums';
+
+/** One game with its money worked out. Always derived from the records, never stored. */
+export interface GameBalance extends Due {
+  game: Game;
+  startMs: number;
+  month: number;
+  payments: readonly Payment[];
+  adjustments: readonly Adjustment[];
+  paid: number;
+  balance: number;
+  over: number;
+  earned: number;
+  outstanding: number;
+  upcoming: number;
+}
+
+const NONE: readonly never[] = [];
+
+export const settle = (due: number, paid: number) => ({
+  balance: Math.max(0, due - paid),
+  over: Math.max(0, paid - due),
+});
+
+export function balanceOf(
+  game: Game,
+  payments: readonly Payment[],
+  adjustments: readonly Adjustment[] = NONE,
+): GameBalance {
+  const start = new Date(game.startAt);
+  const paid = totalAmount(payments);
+  const { due, steps } = dueFor(game, adjustments, paid);
+  const { balance, over } = settle(due, paid);
+  const played = wasPlayed(game.status);
+  const canceled = game.status === 'canceled';
+  const owedNow = played || canceled || paid > 0;
+  return {
+    game,
+    startMs: start.getTime(),
+    month: monthNumberOf(start),
+    payments,
+    adjustments,
+    due,
+    steps,
+    paid,
+    balance,
+    over: canceled ? 0 : over,
+    earned: played ? due : canceled ? paid : 0,
+    outstanding: owedNow ? balance : 0,
+    upcoming: owedNow ? 0 : due,
+  };
+}
+
+function byGame<Item extends { gameId: string }>(items: Item[]) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(item.gameId);
+    if (group) group.push(item);
+    else groups.set(item.gameId, [item]);
+  }
+  return groups;
+}
+
+const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
+  a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
+
+// An untouched game keeps its balance object, so its row does not render again.
+const lastBalances = new WeakMap<Game, GameBalance>();
+
+function currentBalance(game: Game, payments: readonly Payment[], adjustments: readonly Adjustment[]) {
+  const last = lastBalances.get(game);
+  if (last && sameItems(last.payments, payments) && sameItems(last.adjustments, adjustments)) return last;
+  const gameBalance = balanceOf(game, payments, adjustments);
+  lastBalances.set(game, gameBalance);
+  return gameBalance;
+}
+
+export type MoneyRecords = Pick<Records, 'games' | 'payments' | 'adjustments'>;
+
+/** Every game's balance, oldest first. */
+export function balancesOf(records: MoneyRecords): GameBalance[] {
+  const payments = byGame(records.payments);
+  const adjustments = byGame(records.adjustments);
+  return records.games
+    .map((game) => currentBalance(game, payments.get(game.id) ?? NONE, adjustments.get(game.id) ?? NONE))
+    .sort((a, b) => a.startMs - b.startMs);
+}
+
+export const isUnpaid = ({ outstanding }: GameBalance) => outstanding > 0;
+
+export type Standing =
+  'notOwed' | 'overpaid' | 'owed' | 'upcoming' | 'paid' | 'writtenOff' | 'volunteer' | 'noFee';
+
+export function standingOf({ game, due, steps, over, outstanding, upcoming }: GameBalance): Standing {
+  if (over > 0) return 'overpaid';
+  if (outstanding > 0) return 'owed';
+  if (upcoming > 0) return 'upcoming';
+  if (steps.write_off > 0) return 'writtenOff';
+  if (due > 0) return 'paid';
+  if (game.status === 'canceled' || steps.deduction > 0) return 'notOwed';
+  return game.volunteer ? 'volunteer' : 'noFee';
+}
+
+/** How much less the game earns once it has the new status. */
+export const earnedLostBy = ({ game, payments, adjustments, earned }: GameBalance, status: Game['status']) =>
+  Math.max(0, earned - balanceOf({ ...game, status }, payments, adjustments).earned);

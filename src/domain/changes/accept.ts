@@ -1,0 +1,69 @@
+// Every change passes through here, for one record or five hundred, in time linear in the records.
+import { checkEntry, checkLinks, isList } from '../checkRecords';
+import { isFirstCompletion, withFreeGamesUsed } from '../freeLimit';
+import { COLLECTION_NAMES, type Game, type Records } from '../records';
+import { Refusal } from '../refusal';
+import { canBecome, lacksNewDate, NEW_DATE_NEEDED } from '../status';
+import { differingStretch, without } from './lists';
+
+function checkStatusChange(saved: Game, game: Game) {
+  if (saved.status === game.status) return;
+  if (!canBecome(saved.status, game.status))
+    throw new Refusal(`A ${saved.status} game cannot be ${game.status}.`);
+  if (lacksNewDate(saved, game)) throw new Refusal(NEW_DATE_NEEDED);
+}
+
+function calledOffStart(saved: Game | undefined, game: Game) {
+  if (game.status !== 'postponed') return null;
+  return saved?.postponedFrom ?? saved?.startAt ?? game.startAt;
+}
+
+/** Applies the status table and the free limit to the games that differ, and keeps the fields they own. */
+export function withGameRules(before: Records, proposed: Records, now: Date): Records {
+  if (proposed.games === before.games) return proposed;
+  const stretch = differingStretch(before.games, proposed.games);
+  const savedGames = new Map(stretch.before.map((game) => [game.id, game]));
+  const games = proposed.games.slice();
+  const updatedAt = now.toISOString();
+  const reinstated = new Set<string>();
+  let completions = 0;
+
+  stretch.after.forEach((game, offset) => {
+    const saved = savedGames.get(game.id);
+    if (game === saved) return;
+    if (saved) checkStatusChange(saved, game);
+    if (saved?.status === 'canceled' && game.status !== 'canceled') reinstated.add(game.id);
+    const qualifies = isFirstCompletion(saved, game);
+    if (qualifies) completions++;
+    games[stretch.start + offset] = {
+      ...game,
+      postponedFrom: calledOffStart(saved, game),
+      countsTowardFree: qualifies || (saved?.countsTowardFree ?? false),
+      updatedAt,
+    };
+  });
+
+  return {
+    ...proposed,
+    games,
+    adjustments: without(
+      proposed.adjustments,
+      ({ kind, gameId }) => kind === 'cancellation_fee' && reinstated.has(gameId),
+    ),
+    entitlement: withFreeGamesUsed(proposed.entitlement, completions, now),
+  };
+}
+
+/** Checks what differs from records that were already checked, so that what is saved always opens. */
+export function checkChange(before: Records, after: Records): Records {
+  for (const name of COLLECTION_NAMES) {
+    if (after[name] === before[name]) continue;
+    if (isList(name)) {
+      const stretch = differingStretch<object>(before[name], after[name]);
+      const checked = new Set(stretch.before);
+      for (const entry of stretch.after) if (!checked.has(entry)) checkEntry(name, entry);
+    } else checkEntry(name, after[name]);
+  }
+  checkLinks(after, before);
+  return after;
+}
