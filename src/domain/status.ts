@@ -12,6 +12,9 @@ export const wasPlayed = (status: GameStatus) => status === 'completed' || statu
 
 export const isAhead = (status: GameStatus) => status === 'scheduled' || status === 'postponed';
 
+export const hasStarted = ({ startAt }: Pick<Game, 'startAt'>, now: Date) =>
+  Date.parse(startAt) <= now.getTime();
+
 export const canBecome = (from: GameStatus, to: GameStatus) => NEXT_STATUSES[from].includes(to);
 
 /** A completed game reopens only in the editor, where a stray tap cannot do it. */

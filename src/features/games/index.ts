@@ -1,3 +1,4 @@
+export { FeeAndPayerSheet } from './components/FeeAndPayerSheet';
 export { GameDetailScreen } from './components/GameDetailScreen';
 export { GameEditorScreen } from './components/GameEditorScreen';
 export { GamesScreen } from './components/GamesScreen';

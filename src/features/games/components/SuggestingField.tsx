@@ -5,9 +5,14 @@ import { Chip, ChipRow } from '@/shared/components/ui/Chip';
 import { currentRecords } from '@/state/recordsStore';
 import { earlierEntries, suggestionsFor } from '../utils/suggestions';
 
+interface Props extends TextFieldProps {
+  suggests: 'payer' | 'location';
+  firstSuggestion?: string;
+}
+
 /** A text field with earlier entries one tap away, so most games need no keyboard for it. */
-export function SuggestingField({ suggests, ...field }: TextFieldProps & { suggests: 'payer' | 'location' }) {
-  const [entries] = useState(() => earlierEntries(currentRecords().games, suggests));
+export function SuggestingField({ suggests, firstSuggestion, ...field }: Props) {
+  const [entries] = useState(() => earlierEntries(currentRecords().games, suggests, firstSuggestion));
   const suggestions = suggestionsFor(entries, field.value);
   return (
     <View className="gap-2">
