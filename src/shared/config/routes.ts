@@ -11,7 +11,8 @@ export type Routes = {
   Money: undefined;
   OtherSeasons: { season: string };
   Payer: { payer: string };
-  RecordPayment: { payer: string };
+  /** For a payer's games, for chosen games (ids joined by commas), or to correct a receipt. */
+  RecordPayment: { payer?: string; gameIds?: string; batchId?: string };
   PaymentsReceived: { season: string };
   ReceiptDetail: { batchId: string };
   Costs: undefined;

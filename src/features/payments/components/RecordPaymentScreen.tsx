@@ -37,7 +37,7 @@ function problemWith({ amount, shares, unplaced, lines }: ReceiptPlan, money: Mo
 }
 
 export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
-  const { payer } = route.params;
+  const { payer = '' } = route.params;
   const money = useMoney();
   const unpaid = unpaidGamesOf(useBalances(), payer);
   const [opening] = useState(() => ({
