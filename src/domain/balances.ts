@@ -3,6 +3,7 @@ import { dueFor, type Due } from './due';
 import type { Adjustment, Game, Payment, Records } from './records';
 import { wasPlayed } from './status';
 import { totalAmount } from './sums';
+import { zoneName } from './wallTime';
 
 /** One game with its money worked out. Always derived from the records, never stored. */
 export interface GameBalance extends Due {
@@ -69,7 +70,8 @@ const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
   a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
 
 // An untouched game keeps its balance object, so its row does not render again.
-const lastBalances = new WeakMap<Game, GameBalance>();
+let lastBalances = new WeakMap<Game, GameBalance>();
+let lastZone: string | undefined;
 
 function currentBalance(game: Game, payments: readonly Payment[], adjustments: readonly Adjustment[]) {
   const last = lastBalances.get(game);
@@ -83,6 +85,8 @@ export type MoneyRecords = Pick<Records, 'games' | 'payments' | 'adjustments'>;
 
 /** Every game's balance, oldest first. */
 export function balancesOf(records: MoneyRecords): GameBalance[] {
+  // A game's month depends on the zone.
+  if (lastZone !== zoneName()) [lastZone, lastBalances] = [zoneName(), new WeakMap()];
   const payments = byGame(records.payments);
   const adjustments = byGame(records.adjustments);
   return records.games

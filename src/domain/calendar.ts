@@ -1,8 +1,7 @@
 // A calendar date is the text YYYY-MM-DD and a clock time HH:mm, both on the device's own clock.
+import { DAY_MS, followDeviceZone, HOUR_MS, instantOf, wallTimeOf } from './wallTime';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export { DAY_MS, HOUR_MS, MINUTE_MS } from './wallTime';
 
 // Patterns alone, since every loaded date is checked. Date.parse is slower, and takes 31 February.
 const MONTH_AND_DAY =
@@ -22,31 +21,53 @@ export const isCalendarDate = (value: unknown) => typeof value === 'string' && D
 
 export const isInstant = (value: unknown) => typeof value === 'string' && INSTANT.test(value);
 
-export const calendarDateOf = (moment: Date) =>
-  `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;
+/** Its UTC fields are what the device's clock showed at that moment. */
+const onTheClock = (moment: Date | number) => new Date(wallTimeOf(moment));
 
-export const clockTimeOf = (moment: Date) =>
-  `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
+export const yearOf = (moment: Date | number) => onTheClock(moment).getUTCFullYear();
 
-/** Noon by default, which no daylight-saving change moves to another day. */
-export function localMoment(date: string, time = '12:00'): Date {
-  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(year, month - 1, day, hour, minute);
+export const dayOfMonthOf = (moment: Date | number) => onTheClock(moment).getUTCDate();
+
+export function calendarDateOf(moment: Date | number) {
+  const wall = onTheClock(moment);
+  return `${wall.getUTCFullYear()}-${twoDigits(wall.getUTCMonth() + 1)}-${twoDigits(wall.getUTCDate())}`;
 }
 
-export const startOfDayMs = (date: string) => localMoment(date, '00:00').getTime();
+export function clockTimeOf(moment: Date | number) {
+  const wall = onTheClock(moment);
+  return `${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`;
+}
+
+/** Noon by default, which no daylight-saving change moves to another day. */
+export function wallTimeAt(date: string, time = '12:00'): number {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  return Date.UTC(year, month - 1, day, hour, minute);
+}
+
+/** For what the user enters. It looks up the device's zone afresh, which is too slow to do for every row. */
+export function localMoment(date: string, time?: string): Date {
+  followDeviceZone();
+  return new Date(instantOf(wallTimeAt(date, time)));
+}
+
+export const startOfDayMs = (date: string) => instantOf(wallTimeAt(date, '00:00'));
 
 export const daysBetween = (earlier: string, later: string) =>
   Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
 
 /** Months counted from year 0, so that they compare and add as plain numbers. */
-export const monthNumberOf = (moment: Date) => moment.getFullYear() * 12 + moment.getMonth();
+export function monthNumberOf(moment: Date): number {
+  // Launch asks this of every game, and no zone is a whole day from UTC, so most need no offset.
+  const day = moment.getUTCDate();
+  const wall = day === 1 || day >= 28 ? onTheClock(moment) : moment;
+  return wall.getUTCFullYear() * 12 + wall.getUTCMonth();
+}
 
 export const monthNumberOfDate = (date: string) =>
   Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
 
 export const dayOfMonthNumber = (month: number, day = 1) =>
-  new Date(Math.floor(month / 12), month % 12, day, 12);
+  new Date(instantOf(Date.UTC(Math.floor(month / 12), month % 12, day) + 12 * HOUR_MS));
 
 export const compareDates = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

@@ -1,13 +1,20 @@
 import { useDeferredValue } from 'react';
 import { balancesOf, type GameBalance, type MoneyRecords } from '@/domain/balances';
+import { zoneName } from '@/domain/wallTime';
 import { currentRecords, useRecords } from './recordsStore';
 
-let last: (MoneyRecords & { balances: GameBalance[] }) | undefined;
+let last: (MoneyRecords & { zone: string; balances: GameBalance[] }) | undefined;
 
 // Worked out once per change and shared by every mounted screen.
 function selectBalances({ games, payments, adjustments }: MoneyRecords): GameBalance[] {
-  if (last?.games !== games || last.payments !== payments || last.adjustments !== adjustments) {
-    last = { games, payments, adjustments, balances: balancesOf({ games, payments, adjustments }) };
+  const zone = zoneName();
+  if (
+    last?.games !== games ||
+    last.zone !== zone ||
+    last.payments !== payments ||
+    last.adjustments !== adjustments
+  ) {
+    last = { games, payments, adjustments, zone, balances: balancesOf({ games, payments, adjustments }) };
   }
   return last.balances;
 }

@@ -1,27 +1,39 @@
-import { dayOfMonthNumber, localMoment } from '@/domain/calendar';
+import { dayOfMonthNumber, wallTimeAt } from '@/domain/calendar';
 import { seasonRange, type Season } from '@/domain/season';
+import { wallTimeOf } from '@/domain/wallTime';
 import { device } from '../config/device';
 
-// Building a formatter is slow on Hermes, so each is built once, when first used.
-function formatter(options: Intl.DateTimeFormatOptions) {
+// Building a formatter is slow on Hermes, so each is built once, when first used. It reads wall times as
+// UTC, so it stays right when the device changes zone.
+function wallFormatter(options: Intl.DateTimeFormatOptions) {
   let built: Intl.DateTimeFormat | undefined;
-  return (moment: Date | number) =>
-    (built ??= new Intl.DateTimeFormat(device.locale, options)).format(moment);
+  return (wall: number) =>
+    (built ??= new Intl.DateTimeFormat(device.locale, { ...options, timeZone: 'UTC' })).format(wall);
 }
 
-export const formatDay = formatter({ month: 'short', day: 'numeric', year: 'numeric' });
+const ofMoments = (formatWall: (wall: number) => string) => (moment: Date | number) =>
+  formatWall(wallTimeOf(moment));
+
+const formatter = (options: Intl.DateTimeFormatOptions) => ofMoments(wallFormatter(options));
+
+const wallDay = wallFormatter({ month: 'short', day: 'numeric', year: 'numeric' });
+const wallClock = wallFormatter({ hour: 'numeric', minute: '2-digit' });
+
+export const formatDay = ofMoments(wallDay);
 export const formatWeekdayAndDay = formatter({
   weekday: 'short',
   month: 'short',
   day: 'numeric',
   year: 'numeric',
 });
-export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatTime = ofMoments(wallClock);
 export const formatShortMonth = formatter({ month: 'short' });
 export const formatMonthName = formatter({ month: 'long' });
 const formatMonthAndYear = formatter({ month: 'long', year: 'numeric' });
 
-export const formatDate = (calendarDate: string) => formatDay(localMoment(calendarDate));
+export const formatDate = (calendarDate: string) => wallDay(wallTimeAt(calendarDate));
+
+export const formatClockTime = (clockTime: string) => wallClock(wallTimeAt('2000-01-01', clockTime));
 
 export const formatMonth = (monthNumber: number) => formatMonthAndYear(dayOfMonthNumber(monthNumber));
 

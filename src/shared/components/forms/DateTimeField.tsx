@@ -2,7 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { calendarDateOf, clockTimeOf, localMoment } from '@/domain/calendar';
-import { formatDay, formatTime } from '../../utils/formatDate';
+import { followDeviceZone } from '@/domain/wallTime';
+import { formatClockTime, formatDate } from '../../utils/formatDate';
 import { Sheet } from '../layout/Sheet';
 import { useSheet } from '../layout/useSheet';
 import { Button } from '../ui/Button';
@@ -10,12 +11,12 @@ import type { FieldProps } from './Field';
 import { PickerBox } from './PickerBox';
 
 const MODES = {
-  date: { read: localMoment, write: calendarDateOf, show: formatDay, icon: 'calendar-outline' },
+  date: { read: localMoment, write: calendarDateOf, show: formatDate, icon: 'calendar-outline' },
   time: {
     // Any day without a clock change will do.
     read: (time: string) => localMoment('2020-01-15', time),
     write: clockTimeOf,
-    show: formatTime,
+    show: formatClockTime,
     icon: 'time-outline',
   },
 } as const;
@@ -27,7 +28,11 @@ export interface DateTimeFieldProps extends FieldProps<string> {
 const pickerProps = ({ mode, value, onChange }: DateTimeFieldProps) => ({
   mode,
   value: MODES[mode].read(value),
-  onValueChange: (_event: unknown, picked: Date) => onChange(MODES[mode].write(picked)),
+  onValueChange(_event: unknown, picked: Date) {
+    // The picker answers in the zone that the device is in now.
+    followDeviceZone();
+    onChange(MODES[mode].write(picked));
+  },
 });
 
 function WheelSheet({ onClosed, ...field }: DateTimeFieldProps & { onClosed: () => void }) {
@@ -48,13 +53,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
     Platform.OS === 'android' ? DateTimePickerAndroid.open(pickerProps(props)) : setWheelOpen(true);
   return (
     <>
-      <PickerBox
-        label={label}
-        error={error}
-        hint={hint}
-        shown={MODES[mode].show(MODES[mode].read(value))}
-        onPress={open}
-      />
+      <PickerBox label={label} error={error} hint={hint} shown={MODES[mode].show(value)} onPress={open} />
       {wheelOpen && <WheelSheet {...props} onClosed={() => setWheelOpen(false)} />}
     </>
   );

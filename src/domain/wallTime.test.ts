@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { DateTime } from 'luxon';
+import { moveDeviceTo } from '@testing/deviceZone';
+import { aGame, recordsWith } from '@testing/records';
+import { balancesOf } from './balances';
+import { calendarDateOf, clockTimeOf, localMoment, monthNumberOf, monthNumberOfDate } from './calendar';
+import { followDeviceZone } from './wallTime';
+
+afterEach(() => jest.restoreAllMocks());
+
+function arriveIn(zone) {
+  moveDeviceTo(zone);
+  followDeviceZone();
+}
+
+// Whitehorse went from UTC-8 to UTC-7 for good in 2020.
+test.each([
+  ['America/Whitehorse', '2020-01-15', '19:00', '2020-01-16T03:00:00.000Z'],
+  ['America/Whitehorse', '2024-01-15', '19:00', '2024-01-16T02:00:00.000Z'],
+  ['Asia/Kathmandu', '2027-01-01', '00:00', '2026-12-31T18:15:00.000Z'],
+])('in %s, %s at %s is %s, whatever Date believes', (zone, date, time, instant) => {
+  moveDeviceTo(zone);
+  const moment = localMoment(date, time);
+  expect([moment.toISOString(), calendarDateOf(moment), clockTimeOf(moment)]).toEqual([instant, date, time]);
+});
+
+test('a skipped time moves forward, and a repeated one is the first of the two', () => {
+  moveDeviceTo('America/New_York');
+  expect(clockTimeOf(localMoment('2025-03-09', '02:30'))).toBe('03:30');
+  expect(localMoment('2025-11-02', '01:30').toISOString()).toBe('2025-11-02T05:30:00.000Z');
+});
+
+test.each(['America/Vancouver', 'America/Edmonton', 'Asia/Almaty', 'Pacific/Apia', 'Australia/Lord_Howe'])(
+  'dates, times and months in %s agree with Luxon',
+  (zone) => {
+    arriveIn(zone);
+    const moments = fc.date({
+      min: new Date('1990-01-01'),
+      max: new Date('2040-01-01'),
+      noInvalidDate: true,
+    });
+    const agrees = fc.property(moments, (moment) => {
+      const expected = DateTime.fromJSDate(moment, { zone });
+      expect(`${calendarDateOf(moment)} ${clockTimeOf(moment)}`).toBe(expected.toFormat('yyyy-MM-dd HH:mm'));
+      expect(monthNumberOf(moment)).toBe(expected.year * 12 + expected.month - 1);
+    });
+    fc.assert(agrees, { seed: 14, numRuns: 300 });
+  },
+);
+
+test('a game near midnight moves to the month that it has in the new zone', () => {
+  const records = recordsWith({ games: [aGame({ startAt: '2027-01-01T06:00:00.000Z' })] });
+  arriveIn('America/Los_Angeles');
+  expect(balancesOf(records)[0].month).toBe(monthNumberOfDate('2026-12-31'));
+  arriveIn('America/New_York');
+  expect(balancesOf(records)[0].month).toBe(monthNumberOfDate('2027-01-01'));
+});
