@@ -20,6 +20,10 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: true,
+    // Expo's template asks for these. Files come and go through the system's pickers, which need none.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: colors.page },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: colors.page },

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getNetworkStateAsync } from 'expo-network';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Alert, Platform } from 'react-native';
 import { App } from '@/app/App';
 import { useToasts } from '@/shared/components/feedback/toastStore';
 import { useStorageStatus } from '@/state/persistence/storage';
@@ -16,11 +16,18 @@ export { screen };
 
 export const setOnline = (isConnected) => getNetworkStateAsync.mockResolvedValue({ isConnected });
 
+/** The button that is pressed in Android's own dialogs from now on. */
+export const answerDialogs = (label) =>
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons) => buttons.find(({ text }) => text === label).onPress());
+
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   disk.clear();
   setOnline(true);
+  answerDialogs('Share');
 });
 
 afterEach(() => jest.restoreAllMocks());

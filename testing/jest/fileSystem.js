@@ -49,6 +49,12 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
+  static pickDirectoryAsync = async () => new Directory('picked');
+
+  createFile(name) {
+    return new File(this, name);
+  }
+
   get exists() {
     return this.list().length > 0;
   }

@@ -15,6 +15,20 @@ export async function shareTextFile(name: string, mimeType: string, text: string
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
+const isPickerCanceled = (error: unknown) =>
+  error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
+
+/** False when the user backs out of choosing a folder. */
+export async function saveToFolder(name: string, mimeType: string, text: string): Promise<boolean> {
+  try {
+    (await Directory.pickDirectoryAsync()).createFile(name, mimeType).write(text);
+    return true;
+  } catch (error) {
+    if (isPickerCanceled(error)) return false;
+    throw error;
+  }
+}
+
 /** Exports, and the picker's copies of imported files, hold records too. */
 export function clearCachedFiles() {
   for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) {

@@ -15,5 +15,7 @@ export const shareTextFile: typeof phone.shareTextFile = async (name, mimeType, 
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 };
 
+export const saveToFolder: typeof phone.saveToFolder = (...file) => shareTextFile(...file).then(() => true);
+
 // The browser keeps no copies.
 export const clearCachedFiles: typeof phone.clearCachedFiles = () => undefined;
