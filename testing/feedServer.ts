@@ -61,6 +61,14 @@ export function longCalendar(count: number, uidPrefix = 'game'): string {
 
 const ANSWERS: Record<string, (response: ServerResponse) => void> = {
   '/good': (response) => response.end(`\uFEFF${THREE_GAMES}`),
+  // A character split by a fold, then a byte that is no UTF-8 at all.
+  '/damaged': (response) =>
+    response.end(
+      Buffer.from(
+        longCalendar(100).replace('Hosts 5', 'Pe\xC3\r\n \xB1a').replace('Varsity', 'Vars\xFFty'),
+        'latin1',
+      ),
+    ),
   // Never ends, and is never idle for long.
   '/slow': (response) => {
     response.write('BEGIN:VCALENDAR\r\n');

@@ -57,7 +57,7 @@ test('acceptance 10: a refresh offline says so, changes no games and can be retr
   expect(stored()).toEqual({ ...records, feeds: [{ ...FEED, lastError: 'Feed unreachable' }] });
   expect(screen.queryByText(/secret/)).toBeNull();
 
-  get.mockResolvedValue({ data: THREE_GAMES });
+  get.mockResolvedValue({ data: Buffer.from(THREE_GAMES) });
   await tap('Retry refresh', 'Import 2 games');
   expect(get).toHaveBeenLastCalledWith('https://league.example/secret.ics', expect.anything());
   expect(stored().games[2]).toMatchObject({ sport: 'lacrosse', source: 'feed' });

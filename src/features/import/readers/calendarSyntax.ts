@@ -96,12 +96,17 @@ export function readStamp(text = ''): { wall: number; hasTime: boolean; utc: boo
 /** Writers that fold by bytes can split a character, which must be whole before it is decoded. */
 export function withCharactersRejoined(bytes: Uint8Array): Uint8Array {
   const [LF, CR, SPACE, TAB] = [10, 13, 32, 9];
-  const folds = new Set<number>();
+  let joined: Uint8Array | undefined;
+  let kept = 0;
+  let from = 0;
   for (let at = bytes.indexOf(LF); at >= 0; at = bytes.indexOf(LF, at + 1)) {
-    const first = bytes[at - 1] === CR ? at - 1 : at;
-    const splitsCharacter = (bytes[first - 1] ?? 0) >= 0x80 && (bytes[at + 2] ?? 0) >> 6 === 0b10;
-    if (splitsCharacter && (bytes[at + 1] === SPACE || bytes[at + 1] === TAB))
-      [first, at, at + 1].forEach((index) => folds.add(index));
+    if (bytes[at + 1] !== SPACE && bytes[at + 1] !== TAB) continue;
+    const fold = bytes[at - 1] === CR ? at - 1 : at;
+    if ((bytes[fold - 1] ?? 0) < 0x80 || (bytes[at + 2] ?? 0) >> 6 !== 0b10) continue;
+    (joined ??= new Uint8Array(bytes.length)).set(bytes.subarray(from, fold), kept);
+    kept += fold - from;
+    from = at + 2;
   }
-  return folds.size > 0 ? bytes.filter((_, index) => !folds.has(index)) : bytes;
+  joined?.set(bytes.subarray(from), kept);
+  return joined?.subarray(0, kept + bytes.length - from) ?? bytes;
 }

@@ -16,6 +16,14 @@ test('a good feed gives its events', async () => {
   expect(rows.map(({ location }) => location)).toEqual(['Field 3', 'Peña Park', 'Riverside']);
 });
 
+test('an invalid byte costs no game', async () => {
+  const { rows, warning } = await fetched('/damaged');
+  expect(warning).toBeUndefined();
+  expect(rows.map(({ awayTeam }) => awayTeam)).toEqual(
+    Array.from({ length: 100 }, (_, index) => `Visitors ${index % 17}`),
+  );
+});
+
 test.each([
   ['/missing', 'Feed unreachable'],
   ['/html', 'Not a calendar file'],

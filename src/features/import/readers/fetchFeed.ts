@@ -3,6 +3,8 @@ import { MAX_IMPORT_MB, MEGABYTE } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
 import type { Reading } from '../types';
 import { isCalendar, NOT_A_CALENDAR, readCalendar } from './readCalendar';
+import { textOf } from './readFile';
+import { UNCACHED } from './uncached';
 
 const DEADLINE_MS = 15_000;
 const MAX_BYTES = MAX_IMPORT_MB * MEGABYTE;
@@ -17,9 +19,11 @@ export async function fetchFeed(
   // On a phone axios ignores maxContentLength, and its timeout may only count idle time.
   const deadline = setTimeout(() => request.abort(), DEADLINE_MS);
   const response = await axios
-    .get<string>(url, {
-      responseType: 'text',
-      headers: { Accept: 'text/calendar, */*' },
+    .get<ArrayBuffer>(url, {
+      ...UNCACHED,
+      // Asked for text, a phone drops everything near one invalid byte.
+      responseType: 'arraybuffer',
+      headers: { ...UNCACHED.headers, Accept: 'text/calendar, */*' },
       timeout: DEADLINE_MS,
       signal: request.signal,
       onDownloadProgress({ loaded, total = 0 }) {
@@ -31,9 +35,10 @@ export async function fetchFeed(
     .catch(() => undefined);
   clearTimeout(deadline);
 
-  if (Math.max(size, response?.data.length ?? 0) > MAX_BYTES)
+  if (Math.max(size, response?.data.byteLength ?? 0) > MAX_BYTES)
     throw new Refusal(`This feed is larger than the limit of ${MAX_IMPORT_MB} MB.`);
   if (!response) throw new Refusal('Feed unreachable');
-  if (!isCalendar(response.data)) throw new Refusal(NOT_A_CALENDAR);
-  return readCalendar(response.data);
+  const text = textOf(new Uint8Array(response.data));
+  if (!isCalendar(text)) throw new Refusal(NOT_A_CALENDAR);
+  return readCalendar(text);
 }

@@ -1,20 +1,12 @@
-import '@kayahr/text-encoding/encodings/utf-16be';
-import '@kayahr/text-encoding/encodings/utf-16le';
-import '@kayahr/text-encoding/encodings/utf-8';
-import '@kayahr/text-encoding/encodings/windows-1252';
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
-import { analyse } from 'chardet';
 import { Refusal } from '@/domain/refusal';
 import type { Source } from '../types';
 import { withCharactersRejoined } from './calendarSyntax';
+import { decodedPieces } from './decodeText';
 import { isCalendar, NOT_A_CALENDAR, readCalendar } from './readCalendar';
 import { readTable } from './readTable';
 
-// Left to choose among all its encodings, chardet reads "Peña" as "Peńa".
-const ENCODINGS = /^(ASCII|UTF-8|UTF-16[LB]E|ISO-8859-1|windows-1252)$/;
-
-const decoded = (bytes: Uint8Array) =>
-  new TextDecoder(analyse(bytes).find(({ name }) => ENCODINGS.test(name))?.name).decode(bytes);
+export const textOf = (bytes: Uint8Array) =>
+  Array.from(decodedPieces(withCharactersRejoined(bytes)), ({ text }) => text).join('');
 
 const OTHER_FORMATS: [signature: string, advice: string][] = [
   ['PK\x03\x04', 'This is an Excel workbook or a zip archive. Save it as CSV first, or unzip it.'],
@@ -28,7 +20,7 @@ export function readFile(bytes: Uint8Array): Source {
   const advice = OTHER_FORMATS.find(([signature]) => signature === opening)?.[1];
   if (advice) throw new Refusal(advice);
 
-  const text = decoded(withCharactersRejoined(bytes));
+  const text = textOf(bytes);
   if (isCalendar(text)) return { calendar: readCalendar(text) };
   if (text.trim() === '') throw new Refusal('This file is empty.');
   if (/^\s*</.test(text))
