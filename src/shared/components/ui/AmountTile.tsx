@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useMoney } from '../../hooks/useMoney';
@@ -20,10 +21,12 @@ const SURFACE = 'flex-1 overflow-hidden rounded-xl bg-card p-4';
 /** Two to a row, 12 apart. */
 export function AmountTile({ label, cents, icon, tone, testID, onPress }: Props) {
   const money = useMoney();
-  const room = (useColumnWidth() - 12) / 2 - 32;
+  const usualRoom = (useColumnWidth() - 12) / 2 - 32;
+  // A browser's large text also widens the padding, which only a measurement shows.
+  const [lostRoom, setLostRoom] = useState(0);
   const content = (
     <>
-      <View className="absolute -bottom-2.5 -right-2.5 opacity-[0.08]">
+      <View className="absolute -right-2.5 -top-2.5 opacity-[0.08]">
         <Icon name={icon} size={80} tone="lime" />
       </View>
       <View className="mb-3 h-9 w-9 items-center justify-center rounded-[10px] bg-raised">
@@ -32,7 +35,14 @@ export function AmountTile({ label, cents, icon, tone, testID, onPress }: Props)
       <Text variant="caption" tone="muted" className="mb-1 grow">
         {label}
       </Text>
-      <FittedFigure text={money(cents)} size={30} room={room} tone={tone} testID={testID} />
+      <View
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen further down the stack measures 0.
+          if (layout.width > 0) setLostRoom(Math.max(0, Math.floor(usualRoom - layout.width)));
+        }}
+      >
+        <FittedFigure text={money(cents)} size={30} room={usualRoom - lostRoom} tone={tone} testID={testID} />
+      </View>
     </>
   );
   if (!onPress) return <View className={SURFACE}>{content}</View>;

@@ -1,8 +1,13 @@
+import { useWindowDimensions } from 'react-native';
+import { sumOf } from '@/domain/sums';
 import type { Tone } from '../../styles/theme';
 import { Text } from './Text';
 
-// The mean width of an amount's characters in Inter Bold, per point of size, with a little to spare.
-const CHARACTER_WIDTH = 0.63;
+/** In Inter Bold, per point of size, with a little to spare. */
+function widthOf(character: string): number {
+  if (/[\s.,'’]/.test(character)) return 0.3;
+  return /[\d$a-z]/.test(character) ? 0.66 : 0.85;
+}
 
 interface Props {
   text: string;
@@ -13,19 +18,22 @@ interface Props {
   testID?: string;
 }
 
-/** A large figure that shrinks rather than lose a digit. Web has no adjustsFontSizeToFit, hence the sum. */
+/**
+ * A large figure that shrinks to fit, and wraps rather than lose a digit if a browser enlarges it anyway.
+ * The size is a sum, since web lacks adjustsFontSizeToFit and on iOS it can shrink text to 4 points.
+ */
 export function FittedFigure({ text, size, room, tone, testID }: Props) {
-  const fontSize = Math.min(size, Math.floor(room / (text.length * CHARACTER_WIDTH)));
+  const wanted = size * useWindowDimensions().fontScale;
+  const fontSize = Math.floor(Math.min(wanted, room / sumOf([...text], widthOf)));
   return (
     <Text
       variant="figure"
       tone={tone}
       testID={testID}
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      allowFontScaling={false}
       tabular
-      className="tracking-[-0.5px]"
-      style={{ fontSize, lineHeight: Math.round(size * 1.2) }}
+      className="max-w-full tracking-[-0.5px]"
+      style={{ fontSize, lineHeight: Math.round(Math.max(size, fontSize) * 1.2) }}
     >
       {text}
     </Text>
