@@ -5,9 +5,14 @@ import { Refusal } from './refusal';
 export const FREE_GAMES = 5;
 const GRACE_MS = 7 * DAY_MS;
 
-/** A store that answers clears `isPro` at expiry, so the grace applies only while it cannot be reached. */
-export const hasPro = ({ isPro, expiresAt }: Entitlement, nowMs: number) =>
-  isPro && (expiresAt === null || nowMs <= Date.parse(expiresAt) + GRACE_MS);
+export function hasPro({ isPro, expiresAt, lastVerifiedAt }: Entitlement, nowMs: number): boolean {
+  if (expiresAt === null) return isPro;
+  const expiryMs = Date.parse(expiresAt);
+  // A store that answers clears `isPro` at expiry, so the grace applies only while it cannot be reached.
+  if (isPro) return nowMs <= expiryMs + GRACE_MS;
+  // Cleared after an expiry that is still to come: the clock was ahead.
+  return nowMs < expiryMs && lastVerifiedAt !== null && Date.parse(lastVerifiedAt) >= expiryMs;
+}
 
 export const freeGamesShown = ({ freeGamesUsed }: Entitlement) => Math.min(FREE_GAMES, freeGamesUsed);
 

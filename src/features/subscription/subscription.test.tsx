@@ -1,5 +1,6 @@
-import { launch, openRow, screen, setOnline, stored, tap, type } from '@testing/phone';
+import { launch, openRow, relaunch, screen, setOnline, stored, tap, type } from '@testing/phone';
 import { aGame, AT_FREE_LIMIT, daysFromNow, PRO, recordsWith } from '@testing/records';
+import { DAY_MS, localMoment } from '@/domain/calendar';
 import { billing } from './services/subscription';
 
 async function openSixthGame() {
@@ -65,4 +66,51 @@ test.each([
   await launch(recordsWith({ entitlement: { ...PRO, expiresAt: daysFromNow(days) } }));
   await tap('Games', 'Back');
   expect(screen.getByText(shown)).toBeOnTheScreen();
+});
+
+const noonOn = (date) => localMoment(date).toISOString();
+
+test.each([
+  ['yearly', /Monthly/, 'Switch', 'monthly', '2032-02-29'],
+  ['monthly', /Yearly/, 'Switch', 'yearly', '2033-01-31'],
+  ['monthly', /Monthly/, 'Add', 'monthly', '2032-02-29'],
+])('with %s active, %s asks first and keeps the paid time', async (active, row, yes, plan, end) => {
+  jest.setSystemTime(localMoment('2031-03-01'));
+  const entitlement = { ...PRO, plan: active, expiresAt: noonOn('2032-01-31') };
+  await launch(recordsWith({ entitlement }));
+  await tap('Settings', /Subscription/, row);
+  expect(screen.getByText(/You keep the time that you have until Jan 31, 2032/)).toBeOnTheScreen();
+  await tap('Cancel');
+  expect(stored().entitlement).toEqual(entitlement);
+  await tap(row, yes);
+  expect(stored().entitlement).toMatchObject({ isPro: true, plan, expiresAt: noonOn(end) });
+});
+
+describe('after a launch with the clock a year ahead', () => {
+  async function launchAYearAhead() {
+    const trueTime = Date.now();
+    const entitlement = { ...PRO, expiresAt: daysFromNow(200) };
+    jest.setSystemTime(trueTime + 365 * DAY_MS);
+    await launch(recordsWith({ entitlement }));
+    expect(screen.getByText('0 of 5 free games used')).toBeOnTheScreen();
+    return { expiresAt: entitlement.expiresAt, correctClock: () => jest.setSystemTime(trueTime) };
+  }
+
+  test.each([true, false])('Pro returns with the clock (store reachable: %s)', async (online) => {
+    const { expiresAt, correctClock } = await launchAYearAhead();
+    correctClock();
+    setOnline(online);
+    await relaunch();
+    expect(screen.getByText('Pro')).toBeOnTheScreen();
+    expect(stored().entitlement.expiresAt).toBe(expiresAt);
+  });
+
+  test('Restore names the date as the cause, and works once it is right', async () => {
+    const { expiresAt, correctClock } = await launchAYearAhead();
+    await tap('Settings', /Subscription/, 'Restore');
+    expect(screen.getByText(/By this device’s date, your subscription ended on/)).toBeOnTheScreen();
+    correctClock();
+    await tap('Restore');
+    expect(stored().entitlement).toMatchObject({ isPro: true, expiresAt });
+  });
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { FREE_GAMES, freeGamesSentence } from '@/domain/freeLimit';
+import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { Notice } from '@/shared/components/feedback/Notice';
 import { showToast } from '@/shared/components/feedback/toastStore';
@@ -11,10 +12,11 @@ import { Row } from '@/shared/components/ui/Row';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatDay } from '@/shared/utils/formatDate';
 import { useEntitlement, useHasPro } from '@/state/entitlement';
-import type { BillingService, BillingStatus } from '../services/BillingService';
+import type { BillingService, BillingStatus, Plan } from '../services/BillingService';
 import { billing, unlockPro } from '../services/subscription';
 
 const PLAN_NAMES = { monthly: 'Monthly', yearly: 'Yearly' };
+const TERMS = { monthly: 'a month', yearly: 'a year' };
 const UNREACHABLE = 'The store cannot be reached. Check your connection and try again.';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
@@ -22,6 +24,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const isPro = useHasPro();
   const [plans, setPlans] = useState<Awaited<ReturnType<BillingService['getPlans']>>>([]);
   const [busy, setBusy] = useState(false);
+  const [asked, setAsked] = useState<Plan>();
   useEffect(() => void billing.getPlans().then(setPlans, () => showToast(UNREACHABLE)), []);
 
   async function attempt(ask: () => Promise<BillingStatus>, declined: string) {
@@ -33,6 +36,13 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     if (outcome === 'unlocked' && navigation.isFocused()) navigation.goBack();
   }
 
+  const buy = (plan: Plan) => attempt(() => billing.purchase(plan), 'The purchase did not go through.');
+  const expiry = entitlement.expiresAt && formatDay(new Date(entitlement.expiresAt));
+  const until = expiry ? ` until ${expiry}` : '';
+  const notFound = expiry
+    ? `By this device’s date, your subscription ended on ${expiry}.`
+    : 'No subscription was found.';
+
   const footer = (
     <>
       <Button grow kind="quiet" label={isPro ? 'Done' : 'Not now'} onPress={navigation.goBack} />
@@ -41,11 +51,10 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         kind="quiet"
         label="Restore"
         busy={busy}
-        onPress={() => attempt(() => billing.restore(), 'No subscription was found.')}
+        onPress={() => attempt(() => billing.restore(), notFound)}
       />
     </>
   );
-  const until = entitlement.expiresAt ? ` until ${formatDay(new Date(entitlement.expiresAt))}` : '';
 
   return (
     <Screen
@@ -67,12 +76,21 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
               icon="calendar-outline"
               title={PLAN_NAMES[plan]}
               details={[price, isPro && entitlement.plan === plan && 'Your plan']}
-              onPress={() => attempt(() => billing.purchase(plan), 'The purchase did not go through.')}
+              onPress={() => (isPro ? setAsked(plan) : buy(plan))}
             />
           ))}
         </View>
         <Notice message="This build takes no money. Choosing a plan turns on Pro on this device, and it does not renew." />
       </Scroll>
+      {asked && (
+        <ConfirmSheet
+          title={asked === entitlement.plan ? `Add ${TERMS[asked]}?` : `Switch to ${PLAN_NAMES[asked]}?`}
+          message={`You keep the time that you have${until}. This adds ${TERMS[asked]} after it.`}
+          confirmLabel={asked === entitlement.plan ? 'Add' : 'Switch'}
+          onConfirm={() => buy(asked)}
+          onClosed={() => setAsked(undefined)}
+        />
+      )}
     </Screen>
   );
 }
