@@ -1,11 +1,13 @@
+import type { GameBalance } from '@/domain/balances';
 import { byId } from '@/domain/changes/lists';
-import { hasInvalidPhone } from '@/domain/crew';
+import { gamesWith, hasInvalidPhone } from '@/domain/crew';
 import { sportOf } from '@/domain/sports';
 import { pluralize } from '@/domain/wording';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { Notice } from '@/shared/components/feedback/Notice';
-import { GameList } from '@/shared/components/game/GameList';
+import { GameRow } from '@/shared/components/game/GameRow';
+import { List } from '@/shared/components/layout/List';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
 import { Card } from '@/shared/components/ui/Card';
 import { Fact } from '@/shared/components/ui/Fact';
@@ -19,9 +21,7 @@ import { useRecords } from '@/state/recordsStore';
 export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'>) {
   const { memberId } = route.params;
   const member = useRecords(({ crew }) => byId(crew, memberId));
-  const together = useBalances()
-    .filter(({ game }) => game.crewIds.includes(memberId))
-    .reverse();
+  const { listedOn, ahead, worked } = gamesWith(useBalances(), memberId);
   if (!member) return <GoneScreen what="crew member" />;
 
   const header = (
@@ -37,15 +37,17 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
       )}
       <DeleteButton
         what="crew member"
-        consequence={`${member.name} will be removed from ${pluralize(together.length, 'game')}. The games are kept.`}
+        consequence={`${member.name} will be removed from ${pluralize(listedOn, 'game')}. The games are kept.`}
         onDelete={() => {
           navigation.goBack();
           deleteCrewMember(memberId);
         }}
       />
-      <SectionHeading title="Games together" note={String(together.length)} />
     </>
   );
+  const section = (title: string, games: GameBalance[]) =>
+    games.length > 0 ? [{ title, note: String(games.length) }, ...games] : [];
+  const entries = [...section('Not played yet', ahead), ...section('Games together', worked)];
 
   return (
     <Screen
@@ -59,10 +61,14 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
         />
       }
     >
-      <GameList
-        balances={together}
+      <List
+        items={entries}
+        keyOf={(entry) => ('game' in entry ? entry.game.id : entry.title)}
+        renderRow={(entry) =>
+          'game' in entry ? <GameRow gameBalance={entry} showsYear /> : <SectionHeading {...entry} />
+        }
         header={header}
-        empty={<EmptyLine text="None yet. Pick your crew in a game’s editor." />}
+        empty={<EmptyLine text="No games together yet. Pick your crew in a game’s editor." />}
       />
     </Screen>
   );
