@@ -1,10 +1,11 @@
 // Every change passes through here, for one record or five hundred, in time linear in the records.
+import { calendarDateOf, isInstant } from '../calendar';
 import { checkEntry, checkLinks, isList } from '../checkRecords';
 import { isFirstCompletion, withFreeGamesUsed } from '../freeLimit';
-import { COLLECTION_NAMES, type Game, type Records } from '../records';
+import { COLLECTION_NAMES, type Game, type Records, type Trip } from '../records';
 import { Refusal } from '../refusal';
 import { canBecome, lacksNewDate, NEW_DATE_NEEDED } from '../status';
-import { differingStretch, without } from './lists';
+import { amend, differingStretch, without } from './lists';
 
 function checkStatusChange(saved: Game, game: Game) {
   if (saved.status === game.status) return;
@@ -18,7 +19,21 @@ function calledOffStart(saved: Game | undefined, game: Game) {
   return saved?.postponedFrom ?? saved?.startAt ?? game.startAt;
 }
 
-/** Applies the status table and the free limit to the games that differ, and keeps the fields they own. */
+type DayMoves = Map<string | null, { from: string; to: string }>;
+
+const dayOf = ({ startAt }: Game) => calendarDateOf(Date.parse(startAt));
+
+/** A trip on its game's day moves with the game; one on another day was dated on purpose. */
+function tripsAfter(moves: DayMoves, trips: Trip[]): Trip[] {
+  if (moves.size === 0) return trips;
+  return amend(
+    trips,
+    ({ gameId, date }) => moves.get(gameId)?.from === date,
+    (trip) => ({ ...trip, date: moves.get(trip.gameId)?.to ?? trip.date }),
+  );
+}
+
+/** Applies the status table and the free limit to the games that differ, and keeps what depends on them. */
 export function withGameRules(before: Records, proposed: Records, now: Date): Records {
   if (proposed.games === before.games) return proposed;
   const stretch = differingStretch(before.games, proposed.games);
@@ -26,6 +41,7 @@ export function withGameRules(before: Records, proposed: Records, now: Date): Re
   const games = proposed.games.slice();
   const updatedAt = now.toISOString();
   const reinstated = new Set<string>();
+  const moves: DayMoves = new Map();
   let completions = 0;
 
   stretch.after.forEach((game, offset) => {
@@ -33,6 +49,10 @@ export function withGameRules(before: Records, proposed: Records, now: Date): Re
     if (game === saved) return;
     if (saved) checkStatusChange(saved, game);
     if (saved?.status === 'canceled' && game.status !== 'canceled') reinstated.add(game.id);
+    if (saved && saved.startAt !== game.startAt && isInstant(game.startAt)) {
+      const [from, to] = [dayOf(saved), dayOf(game)];
+      if (from !== to) moves.set(game.id, { from, to });
+    }
     const qualifies = isFirstCompletion(saved, game);
     if (qualifies) completions++;
     games[stretch.start + offset] = {
@@ -50,6 +70,7 @@ export function withGameRules(before: Records, proposed: Records, now: Date): Re
       proposed.adjustments,
       ({ kind, gameId }) => kind === 'cancellation_fee' && reinstated.has(gameId),
     ),
+    mileage: tripsAfter(moves, proposed.mileage),
     entitlement: withFreeGamesUsed(proposed.entitlement, completions, now),
   };
 }

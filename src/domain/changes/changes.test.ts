@@ -10,6 +10,7 @@ import {
   PRO,
   recordsWith,
 } from '@testing/records';
+import { localMoment } from '../calendar';
 import { hasPro } from '../freeLimit';
 import { GAME_STATUSES } from '../records';
 import { sheetStatuses } from '../status';
@@ -133,4 +134,31 @@ test('editing one share changes its own amount and the whole check’s details',
     { amount: 100, method: 'check', note: '1042' },
     { amount: 6000, method: 'check', note: '1042' },
   ]);
+});
+
+describe('a game that moves', () => {
+  const at = (date, time) => localMoment(date, time).toISOString();
+  const [game, other] = [1, 2].map(() => aGame({ startAt: at('2026-12-31', '23:30') }));
+  const mileage = [
+    aTrip({ gameId: game.id, date: '2026-12-31' }),
+    aTrip({ gameId: game.id, date: '2026-12-30' }),
+    aTrip({ gameId: other.id, date: '2026-12-31' }),
+    aTrip({ date: '2026-12-31' }),
+  ];
+  const records = recordsWith({ games: [game, other], mileage });
+
+  test('takes along its trips of that day, and no others', () => {
+    const moved = withGame(records, { ...game, startAt: at('2027-01-02', '00:15') });
+    expect(moved.mileage).toEqual([{ ...mileage[0], date: '2027-01-02' }, ...mileage.slice(1)]);
+  });
+
+  test('takes them along when it comes back from a postponement', () => {
+    const postponed = withGame(records, { ...game, status: 'postponed' });
+    const startAt = at('2027-02-01', '18:00');
+    const rescheduled = withGame(postponed, { ...postponed.games[0], status: 'scheduled', startAt });
+    expect(rescheduled.mileage[0].date).toBe('2027-02-01');
+  });
+
+  test('within its day leaves the trips unsaved', () =>
+    expect(withGame(records, { ...game, startAt: at('2026-12-31', '00:30') }).mileage).toBe(mileage));
 });
