@@ -77,6 +77,14 @@ test('miles run from 0 to 2,000 with one decimal', () => {
   expect(() => readMiles('2000.1', ',')).toThrow(/2,000 miles/);
 });
 
+test('zeros past the last decimal change nothing, and thousands stay thousands', () => {
+  const typed = ['12.50', '12.00', '12.500', '.50', '0.00', '1,200', '1,200.50'];
+  expect(typed.map((text) => readMiles(text, ','))).toEqual([12.5, 12, 12.5, 0.5, 0, 1200, 1200.5]);
+  expect(['12,50', '1.200'].map((text) => readMiles(text, '.'))).toEqual([12.5, 1200]);
+  expect(() => readMiles('12.05', ',')).toThrow(/1 decimal/);
+  expect(readRateCents('0.7250')).toBe(72.5);
+});
+
 test.each([
   [12.5, true, 70, 1750],
   [12.5, true, 72.5, 1813],

@@ -14,13 +14,16 @@ interface Reading {
   example: string;
   tooLarge: string;
   groupingMark?: string;
+  /** Zeros past the last decimal are let through. Not for money, where 1,250 may mean thousands. */
+  padded?: boolean;
 }
 
 // Keyboards type a plain space or apostrophe where locales print a typographic one.
 const plainMarks = (text: string) => text.replace(/\s/g, ' ').replace(/’/g, "'");
 
 /** Reads digits straight into a whole number of 10^-decimals, never through a float. */
-function readScaled(typed: string, { decimals, max, example, tooLarge, groupingMark }: Reading): number {
+function readScaled(typed: string, reading: Reading): number {
+  const { decimals, max, example, tooLarge, groupingMark, padded } = reading;
   const text = plainMarks(typed.trim());
   if (text === '') throw new Refusal(`Enter a number, like ${example}.`);
   if (/^[-−–]/.test(text)) throw new Refusal('It cannot be negative.');
@@ -28,7 +31,9 @@ function readScaled(typed: string, { decimals, max, example, tooLarge, groupingM
 
   const [, whole = text, mark, fraction = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
   const marksThousands = mark === groupingMark && fraction.length === 3 && /^[1-9]/.test(whole);
-  const [integer, decimalDigits] = marksThousands ? [text, ''] : [whole, fraction];
+  const [integer, decimalDigits] = marksThousands
+    ? [text, '']
+    : [whole, padded ? fraction.replace(/0+$/, '') : fraction];
   if (decimalDigits.length > decimals) {
     throw new Refusal(`Use at most ${decimals} ${decimals === 1 ? 'decimal' : 'decimals'}, like ${example}.`);
   }
@@ -61,6 +66,7 @@ export const readMiles = (text: string, groupingMark: string) =>
     example: '12.5',
     tooLarge: 'The most allowed is 2,000 miles.',
     groupingMark,
+    padded: true,
   }) / 10;
 
 /** A rate is typed per mile (0.725) and kept in cents (72.5). */
@@ -70,6 +76,7 @@ export const readRateCents = (text: string) =>
     max: MAX_RATE_MILLS,
     example: '0.725',
     tooLarge: 'The most allowed is 100.00 a mile.',
+    padded: true,
   }) / 10;
 
 export const centsText = (cents: number) => (cents / 100).toFixed(2);

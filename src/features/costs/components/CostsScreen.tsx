@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { costsOf } from '@/domain/costs';
 import type { Expense, Trip } from '@/domain/records';
-import { pluralize } from '@/domain/wording';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
@@ -11,16 +9,18 @@ import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Chip, ChipRow } from '@/shared/components/ui/Chip';
 import { Fact } from '@/shared/components/ui/Fact';
+import { Rise } from '@/shared/components/ui/Rise';
 import { SeasonStepper } from '@/shared/components/ui/SeasonStepper';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
+import { formatMiles } from '@/shared/utils/formatMiles';
 import { useRecords } from '@/state/recordsStore';
-import { useCurrentSeason } from '@/state/today';
+import { useCostsSeason } from '../hooks/useCostsSeason';
 import { ExpenseRow, TripRow } from './CostRows';
 
 export function CostsScreen({ navigation }: ScreenProps<'Costs'>) {
   const money = useMoney();
-  const [season, setSeason] = useState(useCurrentSeason());
+  const [season, setSeason] = useCostsSeason();
   const [shown, setShown] = useState<'trips' | 'expenses'>('trips');
   const costs = costsOf(
     useRecords(({ mileage }) => mileage),
@@ -37,18 +37,20 @@ export function CostsScreen({ navigation }: ScreenProps<'Costs'>) {
   const header = (
     <>
       <SeasonStepper season={season} onChange={setSeason} />
-      <View className="flex-row gap-3">
+      <Rise className="flex-row gap-3">
         <AmountTile
-          label={pluralize(costs.miles, 'mile')}
+          label={formatMiles(costs.miles)}
           icon="car-outline"
           cents={costs.mileageValue}
           testID="costs-mileage"
         />
         <AmountTile label="Spent" icon="receipt-outline" cents={costs.spent} testID="costs-spent" />
-      </View>
-      <Card>
-        <Fact name="Season total" value={money(costs.total)} tone="lime" />
-      </Card>
+      </Rise>
+      <Rise order={1}>
+        <Card>
+          <Fact name="Season total" value={money(costs.total)} tone="lime" />
+        </Card>
+      </Rise>
       <ChipRow>
         <Chip label="Mileage" chosen={shown === 'trips'} onPress={() => setShown('trips')} />
         <Chip label="Expenses" chosen={shown === 'expenses'} onPress={() => setShown('expenses')} />

@@ -20,6 +20,8 @@ import { newId } from '@/shared/services/ids';
 import { deleteEntry, saveEntry } from '@/state/actions/entries';
 import { currentRecords } from '@/state/recordsStore';
 import { useToday } from '@/state/today';
+import { useSuggestions } from '../hooks/useSuggestions';
+import { dateFor, hasOwnDate } from '../utils/costDrafts';
 import { GameField } from './GameField';
 
 const schema = v.object({
@@ -35,6 +37,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
   const [saved] = useState(() => byId(currentRecords().expenses, route.params?.expenseId));
   const { amount = 0, date = today, category = 'other', note = '', gameId = null } = saved ?? {};
   const form = useForm({ amount: amountDraft(amount), date, category, note, gameId }, schema);
+  const { suggest, setByHand } = useSuggestions(form, hasOwnDate(saved) ? ['date'] : []);
   const leaveAfter = useFinishAndLeave(form);
 
   function save() {
@@ -47,7 +50,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
       <Scroll>
         <FieldPair>
           <TextField kind="number" label="Amount" placeholder="0.00" {...form.textField('amount')} />
-          <DateTimeField mode="date" label="Date" {...form.field('date')} />
+          <DateTimeField mode="date" label="Date" {...form.field('date')} onChange={setByHand('date')} />
         </FieldPair>
         <ChipField
           label="Category"
@@ -56,7 +59,10 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
           {...form.field('category')}
         />
         <TextField kind="sentence" label="Note" {...form.textField('note')} />
-        <GameField {...form.field('gameId')} />
+        <GameField
+          gameId={form.values.gameId}
+          onPick={(game) => suggest({ gameId: game?.id ?? null, date: dateFor(game, date) })}
+        />
         {saved && (
           <DeleteButton
             what="expense"

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { byId } from '@/domain/changes/lists';
+import type { Game } from '@/domain/records';
 import { gameTitle } from '@/domain/wording';
-import type { FieldProps } from '@/shared/components/forms/Field';
 import { OptionSheet } from '@/shared/components/forms/OptionSheet';
 import { PickerBox } from '@/shared/components/forms/PickerBox';
-import { formatDay } from '@/shared/utils/formatDate';
+import { gameOccasion, gameSearchText } from '@/shared/utils/gameOccasion';
 import { useBalances } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 
-type Props = Omit<FieldProps<string | null>, 'label'>;
+interface Props {
+  gameId: string | null;
+  onPick: (game: Game | undefined) => void;
+}
 
 const NO_GAME = 'No game';
 
-function GameSheet({ value, onChange, onClosed }: Props & { onClosed: () => void }) {
+function GameSheet({ gameId, onPick, onClosed }: Props & { onClosed: () => void }) {
   const newestFirst = [...useBalances()].reverse();
   return (
     <OptionSheet
@@ -20,20 +23,27 @@ function GameSheet({ value, onChange, onClosed }: Props & { onClosed: () => void
       options={[null, ...newestFirst]}
       keyOf={(gameBalance) => gameBalance?.game.id ?? ''}
       nameOf={(gameBalance) => (gameBalance ? gameTitle(gameBalance.game) : NO_GAME)}
-      detailOf={(gameBalance) => (gameBalance ? formatDay(gameBalance.startMs) : '')}
-      isChosen={(gameBalance) => (gameBalance?.game.id ?? null) === value}
-      onPick={(gameBalance) => onChange(gameBalance?.game.id ?? null)}
+      detailOf={(gameBalance) => (gameBalance ? gameOccasion(gameBalance.game) : '')}
+      searchTextOf={(gameBalance) => (gameBalance ? gameSearchText(gameBalance) : '')}
+      isChosen={(gameBalance) => (gameBalance?.game.id ?? null) === gameId}
+      onPick={(gameBalance) => onPick(gameBalance?.game)}
       onClosed={onClosed}
     />
   );
 }
 
 export function GameField(props: Props) {
-  const game = useRecords(({ games }) => byId(games, props.value));
+  const games = useRecords((records) => records.games);
+  const game = props.gameId === null ? undefined : byId(games, props.gameId);
   const [open, setOpen] = useState(false);
   return (
     <>
-      <PickerBox label="Game" shown={game ? gameTitle(game) : NO_GAME} onPress={() => setOpen(true)} />
+      <PickerBox
+        label="Game"
+        shown={game ? gameTitle(game) : NO_GAME}
+        hint={game && gameOccasion(game)}
+        onPress={() => setOpen(true)}
+      />
       {open && <GameSheet {...props} onClosed={() => setOpen(false)} />}
     </>
   );

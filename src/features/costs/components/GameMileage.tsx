@@ -12,7 +12,7 @@ export function GameMileage({ gameId }: { gameId: string }) {
     <View className="gap-2">
       <SectionHeading title="Mileage" />
       {trips.map((trip) => (
-        <TripRow key={trip.id} trip={trip} />
+        <TripRow key={trip.id} trip={trip} onItsGame />
       ))}
       <Button
         kind="quiet"

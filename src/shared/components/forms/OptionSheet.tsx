@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { nameKey } from '@/domain/wording';
+import { useSearch } from '../../hooks/useSearch';
 import { EmptyLine } from '../feedback/EmptyLine';
 import { List } from '../layout/List';
 import { Sheet } from '../layout/Sheet';
@@ -15,8 +14,10 @@ interface Props<Option> {
   options: readonly Option[];
   keyOf: (option: Option) => string;
   nameOf: (option: Option) => string;
-  /** Worked out only for the rows in view, and not searched. */
+  /** Worked out only for the rows in view. */
   detailOf?: (option: Option) => string;
+  /** Searched in place of the name, however few the options. */
+  searchTextOf?: (option: Option) => string;
   isChosen: (option: Option) => boolean;
   onPick: (option: Option) => void;
   /** Stays open for more picks. */
@@ -25,20 +26,10 @@ interface Props<Option> {
 }
 
 export function OptionSheet<Option>(props: Props<Option>) {
-  const { title, options, keyOf, nameOf, detailOf, isChosen, onPick, several } = props;
+  const { title, options, keyOf, nameOf, detailOf, searchTextOf, isChosen, onPick, several } = props;
   const sheet = useSheet(props.onClosed);
-  const [search, setSearch] = useState('');
-  const wanted = nameKey(search);
-  const searchBox = (
-    <TextField
-      unlabelled
-      kind="search"
-      label="Search"
-      placeholder="Search"
-      value={search}
-      onChange={setSearch}
-    />
-  );
+  const { found, searchField } = useSearch(options, searchTextOf ?? nameOf);
+  const searchable = searchTextOf !== undefined || options.length >= SEARCH_FROM;
 
   return (
     <Sheet
@@ -49,10 +40,10 @@ export function OptionSheet<Option>(props: Props<Option>) {
       footer={several && <Button label="Done" onPress={sheet.close} />}
     >
       <List
-        items={wanted ? options.filter((option) => nameKey(nameOf(option)).includes(wanted)) : options}
+        items={found}
         keyOf={keyOf}
         initialNumToRender={SEARCH_FROM}
-        header={options.length >= SEARCH_FROM ? searchBox : undefined}
+        header={searchable ? <TextField placeholder="Search" {...searchField} /> : undefined}
         empty={<EmptyLine text="Nothing matches." />}
         renderRow={(option) => (
           <ChoiceRow
