@@ -1,7 +1,8 @@
+import chunk from 'lodash/chunk';
 import { career } from '@testing/career';
 import { aGame, aReview, recordsWith } from '@testing/records';
 import { balancesOf } from './balances';
-import { averagesBySport, ratingTrend, reviewedGames } from './reviews';
+import { averageRating, averagesBySport, ratingText, ratingTrend, reviewedGames } from './reviews';
 
 test('position and crew are averaged apart, by the sport of the review', () => {
   const reviews = [
@@ -13,6 +14,16 @@ test('position and crew are averaged apart, by the sport of the review', () => {
     { sport: 'baseball', count: 1, position: 4, crew: 3 },
     { sport: 'soccer', count: 2, position: 4, crew: 3 },
   ]);
+});
+
+test('every average that ends on a half rounds up', () => {
+  // Ten reviews hold 60 ratings, so a total of 261 averages 4.35.
+  for (let total = 63; total < 300; total += 6) {
+    const ratings = Array.from({ length: 60 }, (_, index) => Math.floor((total + index) / 60));
+    const reviews = chunk(ratings, 6).map((six) => aReview(aGame(), six));
+    const tenths = (total + 3) / 6;
+    expect(ratingText(averageRating(reviews))).toBe(`${Math.floor(tenths / 10)}.${tenths % 10} of 5`);
+  }
 });
 
 test('the review of a game back on the schedule is left out', () => {

@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import meanBy from 'lodash/meanBy';
 import type { GameBalance } from './balances';
 import { SPORT_CODES, type Answer, type Game, type Review, type ReviewScope } from './records';
 import { sportOf } from './sports';
@@ -26,13 +25,20 @@ export const unratedAnswers = ({ sport }: Game): Answer[] =>
   }));
 
 export function averageRating(reviews: Review[], scope?: ReviewScope): number {
-  const answers = reviews
-    .flatMap((review) => review.answers)
-    .filter((answer) => !scope || answer.scope === scope);
-  return meanBy(answers, 'rating');
+  let total = 0;
+  let count = 0;
+  for (const { answers } of reviews) {
+    for (const answer of answers) {
+      if (scope && answer.scope !== scope) continue;
+      total += answer.rating;
+      count++;
+    }
+  }
+  return total / count;
 }
 
-export const ratingText = (average: number) => `${average.toFixed(1)} of 5`;
+/** Halves round up, which toFixed alone does not do: 4.35 is held as 4.3499… */
+export const ratingText = (average: number) => `${(Math.round(average * 10) / 10).toFixed(1)} of 5`;
 
 /** Oldest first. A review waits out of sight while its game is back on the schedule. */
 export function reviewedGames(balances: GameBalance[], reviews: Review[]): ReviewedGame[] {

@@ -1,6 +1,8 @@
 import { averageRating, ratingText, reviewOf } from '@/domain/reviews';
 import { sportOf } from '@/domain/sports';
 import { joinWithDots, gameTitle } from '@/domain/wording';
+import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
+import { Notice } from '@/shared/components/feedback/Notice';
 import { Scroll } from '@/shared/components/layout/Scroll';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
@@ -9,6 +11,7 @@ import { Fact } from '@/shared/components/ui/Fact';
 import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatDay } from '@/shared/utils/formatDate';
+import { deleteEntry } from '@/state/actions/entries';
 import { useGameBalance } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 import { AnswersByScope } from './AnswersByScope';
@@ -18,14 +21,20 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDet
   const gameBalance = useGameBalance(gameId);
   const review = useRecords(({ reviews }) => reviewOf(reviews, gameId));
   if (!gameBalance || !review) return <GoneScreen what="review" />;
+  const [reviewedAs, playedAs] = [review, gameBalance.game].map(({ sport }) => sportOf(sport).name);
 
   return (
     <Screen
       title={gameTitle(gameBalance.game)}
-      subtitle={joinWithDots(`${sportOf(review.sport).name} review`, formatDay(gameBalance.startMs))}
+      subtitle={joinWithDots(`${reviewedAs} review`, formatDay(gameBalance.startMs))}
       footer={<Button grow label="Edit" onPress={() => navigation.navigate('ReviewEditor', { gameId })} />}
     >
       <Scroll>
+        {reviewedAs !== playedAs && (
+          <Notice
+            message={`These are the ${reviewedAs} questions. For the ${playedAs} ones, delete this review and start another.`}
+          />
+        )}
         <Card>
           <Fact name="Average" value={ratingText(averageRating([review]))} tone="lime" />
           {review.overallNote !== '' && <Text>{review.overallNote}</Text>}
@@ -41,6 +50,14 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDet
             </>
           )}
         </AnswersByScope>
+        <DeleteButton
+          what="review"
+          consequence="Its ratings and comments leave Performance. The game is kept, and can be reviewed again."
+          onDelete={() => {
+            navigation.goBack();
+            deleteEntry('reviews', review.id);
+          }}
+        />
       </Scroll>
     </Screen>
   );

@@ -75,7 +75,7 @@ function ReviewForm({ game, saved }: { game: Game; saved: Review | undefined }) 
               />
               <TextField
                 unlabelled
-                kind="sentence"
+                kind="notes"
                 label={`Comment on question ${answers.indexOf(answer) + 1}`}
                 placeholder="Comment (optional)"
                 {...answerField(answer, 'comment')}
