@@ -1,67 +1,26 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { GAME_STATUSES, SPORT_CODES } from '@/domain/records';
-import { STATUS_NAMES } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
-import { TextField } from '@/shared/components/forms/TextField';
-import { SportChip } from '@/shared/components/game/SportChip';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
-import { Chip, ChipRow } from '@/shared/components/ui/Chip';
 import { FloatingAdd } from '@/shared/components/ui/FloatingAdd';
 import type { ScreenProps } from '@/shared/config/routes';
-import { toggled } from '@/shared/utils/toggled';
 import { useBalances } from '@/state/balances';
-import { filterGames, NO_FILTER, type GameFilter } from '../utils/gameListing';
+import { useSelection } from '../hooks/useSelection';
+import { filterGames, NO_FILTER } from '../utils/gameListing';
+import { GameFilters } from './GameFilters';
 import { MonthlyGameList } from './MonthlyGameList';
-
-function Filters({
-  filter,
-  onChange,
-}: {
-  filter: GameFilter;
-  onChange: (changes: Partial<GameFilter>) => void;
-}) {
-  const worked = new Set(useBalances().map(({ game }) => game.sport));
-  const { search, unpaidOnly, statuses, sports } = filter;
-  return (
-    <View className="gap-2 border-b border-raised px-4 py-3">
-      <TextField
-        unlabelled
-        kind="search"
-        label="Search games"
-        placeholder="Search teams, places, levels, payers"
-        value={search}
-        onChange={(text) => onChange({ search: text })}
-      />
-      <ChipRow scrolls>
-        <Chip label="Unpaid" chosen={unpaidOnly} onPress={() => onChange({ unpaidOnly: !unpaidOnly })} />
-        {GAME_STATUSES.map((status) => (
-          <Chip
-            key={status}
-            label={STATUS_NAMES[status]}
-            chosen={statuses.includes(status)}
-            onPress={() => onChange({ statuses: toggled(statuses, status) })}
-          />
-        ))}
-      </ChipRow>
-      <ChipRow scrolls>
-        {SPORT_CODES.filter((sport) => worked.has(sport) || sports.includes(sport)).map((sport) => (
-          <SportChip
-            key={sport}
-            sport={sport}
-            chosen={sports.includes(sport)}
-            onPress={() => onChange({ sports: toggled(sports, sport) })}
-          />
-        ))}
-      </ChipRow>
-    </View>
-  );
-}
+import { SelectionActions } from './SelectionActions';
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
   const balances = useBalances();
   const [filter, setFilter] = useState(NO_FILTER);
+  // A keystroke shows first; the search through all the years follows it.
+  const applied = useDeferredValue(filter);
+  const listed = filterGames(balances, applied);
+  const selection = useSelection(listed);
+  const { chosen } = selection;
+  const selecting = selection.ticked !== undefined;
   const addGame = () => navigation.navigate('GameEditor');
 
   const empty =
@@ -80,14 +39,30 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
       </EmptyState>
     );
 
-  return (
-    <Screen title="Games">
-      {balances.length > 0 && (
-        <Filters filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />
+  const action = selecting ? (
+    <View className="max-w-[50%] flex-row flex-wrap justify-end">
+      {chosen.length > 0 && chosen.length === listed.length ? (
+        <Button kind="link" label="Select none" onPress={selection.tickNone} />
+      ) : (
+        <Button kind="link" label="Select all" onPress={selection.tickAll} />
       )}
-      {/* A new filter starts a new list, which again opens near today. */}
-      <MonthlyGameList key={JSON.stringify(filter)} balances={filterGames(balances, filter)} empty={empty} />
-      <FloatingAdd label="Add game" onPress={addGame} />
+      <Button kind="link" label="Done" onPress={selection.end} />
+    </View>
+  ) : (
+    balances.length > 0 && <Button kind="link" label="Select" onPress={selection.tickNone} />
+  );
+
+  return (
+    <Screen
+      title={selecting ? `${chosen.length} selected` : 'Games'}
+      action={action}
+      footer={selecting ? <SelectionActions chosen={chosen} onDone={selection.end} /> : undefined}
+    >
+      {balances.length > 0 && (
+        <GameFilters filter={filter} onChange={(changes) => setFilter({ ...filter, ...changes })} />
+      )}
+      <MonthlyGameList balances={listed} selection={selection} empty={empty} reopensOn={applied} />
+      {!selecting && <FloatingAdd label="Add game" onPress={addGame} />}
     </Screen>
   );
 }

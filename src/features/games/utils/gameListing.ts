@@ -1,9 +1,7 @@
-import groupBy from 'lodash/groupBy';
 import { isUnpaid, type GameBalance } from '@/domain/balances';
 import { startOfDayMs } from '@/domain/calendar';
 import type { Game, GameStatus, SportCode } from '@/domain/records';
-import { totalOutstanding } from '@/domain/totals';
-import { nameKey } from '@/domain/wording';
+import { gameTitle, nameKey } from '@/domain/wording';
 
 export interface GameFilter {
   search: string;
@@ -26,7 +24,13 @@ const searchTexts = new WeakMap<Game, string>();
 function searchTextOf(game: Game): string {
   let text = searchTexts.get(game);
   if (text === undefined) {
-    text = [game.homeTeam, game.awayTeam, game.location, game.assignmentLevel, game.payer]
+    text = [
+      game.homeTeam || game.awayTeam || gameTitle(game),
+      game.awayTeam,
+      game.location,
+      game.assignmentLevel,
+      game.payer,
+    ]
       .map(nameKey)
       .join(' ');
     searchTexts.set(game, text);
@@ -34,11 +38,19 @@ function searchTextOf(game: Game): string {
   return text;
 }
 
+const JOINS_TEAMS = new Set(['vs', 'v', 'versus', 'at', '@', '-', '–']);
+
+/** The word between two teams is dropped, so a matchup is found whichever is at home. */
+function searchWords(search: string) {
+  const words = search.split(/[\s,]/).map(nameKey).filter(Boolean);
+  return words.filter((word, index) => index === 0 || !JOINS_TEAMS.has(word));
+}
+
 export function filterGames(
   balances: GameBalance[],
   { search, unpaidOnly, sports, statuses }: GameFilter,
 ): GameBalance[] {
-  const words = search.split(/\s/).map(nameKey).filter(Boolean);
+  const words = searchWords(search);
   return balances.filter(
     (gameBalance) =>
       (!unpaidOnly || isUnpaid(gameBalance)) &&
@@ -48,21 +60,43 @@ export function filterGames(
   );
 }
 
-/** Newest first, each month under a heading. */
-export function entriesByMonth(balances: GameBalance[]): ListEntry[] {
+/** Earliest first, each month under a heading. */
+export function listingOf(balances: GameBalance[]) {
   const entries: ListEntry[] = [];
-  // Whole-number keys come back in ascending order.
-  for (const [month, games] of Object.entries(groupBy(balances, 'month'))) {
-    entries.push(...games, { month: Number(month), monthOutstanding: totalOutstanding(games) });
+  const headingIndices: number[] = [];
+  let heading: MonthHeading | undefined;
+  for (const gameBalance of balances) {
+    if (heading?.month !== gameBalance.month) {
+      heading = { month: gameBalance.month, monthOutstanding: 0 };
+      headingIndices.push(entries.length);
+      entries.push(heading);
+    }
+    heading.monthOutstanding += gameBalance.outstanding;
+    entries.push(gameBalance);
   }
-  return entries.reverse();
+  return { entries, headingIndices };
 }
+
+export type Listing = ReturnType<typeof listingOf>;
 
 export const isHeading = (entry: ListEntry): entry is MonthHeading => !('game' in entry);
 
-/** The index of the soonest game from today on, which the past games follow. */
-export function indexOfToday(entries: ListEntry[], today: string): number {
+export const keyOfEntry = (entry: ListEntry) =>
+  isHeading(entry) ? `month ${entry.month}` : `game ${entry.game.id}`;
+
+/**
+ * The entry before the first game from today on, or before the last game. It is the month's heading, or a
+ * game that shows from under the pinned heading, to say that there are more above.
+ */
+export function openingIndex(entries: ListEntry[], today: string): number {
   const from = startOfDayMs(today);
-  const firstPast = entries.findIndex((entry) => !isHeading(entry) && entry.startMs < from);
-  return Math.max(0, (firstPast < 0 ? entries.length : firstPast) - 1);
+  let index = entries.length - 1;
+  // From the end, since few games lie ahead however many years lie behind.
+  for (let earlier = index; earlier > 0; earlier--) {
+    const entry = entries[earlier];
+    if (!entry || isHeading(entry)) continue;
+    if (entry.startMs < from) break;
+    index = earlier;
+  }
+  return Math.max(0, index - 1);
 }

@@ -9,22 +9,29 @@ interface Props extends Pick<FieldProps<boolean>, 'label' | 'value' | 'onChange'
   disabled?: boolean;
 }
 
-export function Checkbox({ label, value, onChange, details = [], disabled }: Props) {
+/** The props that make a Pressable a checkbox. */
+export function checkboxRole(checked: boolean, toggle: () => void, disabled?: boolean) {
   // react-native-web presses only buttons with the space bar.
   const toggleOnSpace = (event: Pick<KeyboardEvent, 'key' | 'preventDefault'>) => {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
-    onChange(!value);
+    toggle();
   };
+  return {
+    role: 'checkbox' as const,
+    'aria-checked': checked,
+    disabled,
+    onPress: () => toggle(),
+    ...(Platform.OS === 'web' ? { onKeyDown: toggleOnSpace } : null),
+  };
+}
+
+export function Checkbox({ label, value, onChange, details = [], disabled }: Props) {
   return (
     <Pressable
-      role="checkbox"
+      {...checkboxRole(value, () => onChange(!value), disabled)}
       aria-label={label}
-      aria-checked={value}
       accessibilityHint={details.filter(Boolean).join('. ')}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      {...(Platform.OS === 'web' ? { onKeyDown: toggleOnSpace } : null)}
       className="min-h-11 flex-row items-center gap-3 active:opacity-80"
     >
       <Icon
