@@ -1,12 +1,14 @@
 import type { GameBalance } from './balances';
-import { startOfDayMs } from './calendar';
+import { DAY_MS, startOfDayMs } from './calendar';
 import type { Game } from './records';
 import { wasPlayed } from './status';
 
 export interface Gap {
   gameBalance: GameBalance;
-  missing: 'status' | 'fee';
+  missing: 'status' | 'fee' | 'date';
 }
+
+const POSTPONED_TOO_LONG_MS = 14 * DAY_MS;
 
 export const lacksFee = (game: Game) => game.fee === 0 && !game.volunteer;
 
@@ -14,6 +16,8 @@ export function nextThreeGames(balances: GameBalance[], today: string): GameBala
   const from = startOfDayMs(today);
   return balances.filter(({ game, startMs }) => game.status === 'scheduled' && startMs >= from).slice(0, 3);
 }
+
+const calledOffMs = (game: Game) => Date.parse(game.postponedFrom ?? game.startAt);
 
 /** Games whose money is unknown until the official adds something, newest first. */
 export function gapsIn(balances: GameBalance[], today: string): Gap[] {
@@ -23,6 +27,8 @@ export function gapsIn(balances: GameBalance[], today: string): Gap[] {
     const { game, startMs } = gameBalance;
     if (game.status === 'scheduled' && startMs < from) gaps.push({ gameBalance, missing: 'status' });
     else if (wasPlayed(game.status) && lacksFee(game)) gaps.push({ gameBalance, missing: 'fee' });
+    else if (game.status === 'postponed' && calledOffMs(game) < from - POSTPONED_TOO_LONG_MS)
+      gaps.push({ gameBalance, missing: 'date' });
   }
   return gaps.reverse();
 }

@@ -32,3 +32,11 @@ export const lacksNewDate = (saved: Game, { status, startAt, postponedFrom }: Ga
   needsNewDate(saved.status, status) &&
   postponedFrom !== null &&
   Date.parse(startAt) === Date.parse(postponedFrom);
+
+/** Postponed, and with no make-up date saved yet. */
+export const awaitsNewDate = (game: Game) => lacksNewDate(game, { ...game, status: 'scheduled' });
+
+export const NOT_POSTPONED = 'It was not postponed';
+
+/** Takes back a slip onto Postponed. */
+export const UNPOSTPONED = { status: 'scheduled', postponedFrom: null } as const;

@@ -1,3 +1,4 @@
+export { ChangeStatusButton } from './components/ChangeStatusButton';
 export { FeeAndPayerSheet } from './components/FeeAndPayerSheet';
 export { GameDetailScreen } from './components/GameDetailScreen';
 export { GameEditorScreen } from './components/GameEditorScreen';

@@ -1,2 +1,2 @@
 export { HomeScreen } from './components/HomeScreen';
-export { NeedsAttentionScreen } from './components/NeedsAttention';
+export { NeedsAttentionScreen } from './components/NeedsAttentionScreen';

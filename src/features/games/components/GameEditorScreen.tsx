@@ -15,14 +15,14 @@ function openingGame(params: Routes['GameEditor']) {
   const records = currentRecords();
   const earlier = byId(records.games, params?.followsGameId);
   const now = new Date();
-  return (
+  const opening =
     byId(records.games, params?.gameId) ??
-    (earlier ? gameFollowing(earlier, now) : firstDraftGame(records, now))
-  );
+    (earlier ? gameFollowing(earlier, now) : firstDraftGame(records, now));
+  return { opening, earlier };
 }
 
 export function GameEditorScreen({ navigation, route }: ScreenProps<'GameEditor'>) {
-  const [opening] = useState(() => openingGame(route.params));
+  const [{ opening, earlier }] = useState(() => openingGame(route.params));
   const gameBalance = useGameBalance(route.params?.gameId);
   const form = useForm(draftOf(opening), gameSchema(opening, gameBalance?.game));
   const { request, warning } = useGameSave(gameBalance, (game) =>
@@ -40,7 +40,7 @@ export function GameEditorScreen({ navigation, route }: ScreenProps<'GameEditor'
   return (
     <FormScreen title={gameBalance ? 'Edit game' : 'New game'} form={form} onSave={save}>
       <Scroll>
-        <GameFields form={form} saved={gameBalance?.game} />
+        <GameFields form={form} saved={gameBalance?.game} follows={earlier} />
       </Scroll>
       {warning}
     </FormScreen>

@@ -1,44 +1,64 @@
-import { readOrNull } from '@/domain/inputs';
-import type { Game, SportCode } from '@/domain/records';
+import { useRef } from 'react';
+import type { Game, GameStatus, SportCode } from '@/domain/records';
 import { positionOf, sportOf } from '@/domain/sports';
-import { editorStatuses } from '@/domain/status';
+import { awaitsNewDate, editorStatuses } from '@/domain/status';
 import { STATUS_NAMES } from '@/domain/wording';
 import { CrewField } from '@/features/crew';
 import { ChipField } from '@/shared/components/forms/ChipField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { SportField } from '@/shared/components/forms/SportFields';
 import { TextField } from '@/shared/components/forms/TextField';
-import { Checkbox } from '@/shared/components/forms/Checkbox';
 import type { Form } from '@/shared/components/forms/useForm';
 import { useSettings } from '@/state/recordsStore';
-import { feeSchema, type GameDraft } from '../utils/gameDraft';
+import { statusFollowing, typedStart, type GameDraft } from '../utils/gameDraft';
+import { FeeFields } from './FeeFields';
+import { NotPostponedField } from './NotPostponedField';
 import { StartFields } from './StartFields';
 import { SuggestingField } from './SuggestingField';
 
-export function GameFields({ form, saved }: { form: Form<GameDraft>; saved: Game | undefined }) {
+interface Props {
+  form: Form<GameDraft>;
+  saved: Game | undefined;
+  /** The game that Add another came from. */
+  follows: Game | undefined;
+}
+
+export function GameFields({ form, saved, follows }: Props) {
   const { defaultSports } = useSettings();
-  const { sport, positionId, fee } = form.values;
+  const { sport, positionId } = form.values;
+  const statusChosen = useRef(false);
   const changeSport = (next: SportCode) =>
     form.update({ sport: next, positionId: positionOf({ sport: next, positionId })?.id ?? '' });
+
+  // Completed was only a guess from the start, so it moves with the start until the user chooses a status.
+  function changeStart(changes: Partial<GameDraft>) {
+    const startAt = follows && !statusChosen.current && typedStart({ ...form.values, ...changes });
+    form.update(startAt ? { ...changes, status: statusFollowing(follows, startAt, new Date()) } : changes);
+  }
+
+  function chooseStatus(status: GameStatus) {
+    statusChosen.current = true;
+    form.update({ status });
+  }
 
   return (
     <>
       <SportField label="Sport" favourites={defaultSports} value={sport} onChange={changeSport} />
-      <StartFields form={form} />
+      <StartFields form={form} onChange={changeStart} />
+      {saved && awaitsNewDate(saved) && <NotPostponedField form={form} saved={saved} />}
       <FieldPair>
         <TextField label="Home team" {...form.textField('homeTeam')} />
         <TextField label="Away team" {...form.textField('awayTeam')} />
       </FieldPair>
-      <TextField kind="number" label="Fee" placeholder="0.00" {...form.textField('fee')} />
-      {readOrNull(feeSchema, fee) === 0 && <Checkbox label="Volunteer game" {...form.field('volunteer')} />}
       <SuggestingField
         suggests="payer"
         label="Paid by"
         placeholder="School, league or assigner"
         {...form.textField('payer')}
       />
-      <SuggestingField suggests="location" label="Location" {...form.textField('location')} />
       <TextField label="Level" placeholder="Varsity, U14, playoff" {...form.textField('assignmentLevel')} />
+      <FeeFields form={form} gameId={saved?.id} />
+      <SuggestingField suggests="location" label="Location" {...form.textField('location')} />
       <ChipField
         label="Position"
         options={sportOf(sport).positions.map(({ id }) => id)}
@@ -50,7 +70,8 @@ export function GameFields({ form, saved }: { form: Form<GameDraft>; saved: Game
         label="Status"
         options={editorStatuses(saved)}
         nameOf={(status) => STATUS_NAMES[status]}
-        {...form.field('status')}
+        value={form.values.status}
+        onChange={chooseStatus}
       />
       <CrewField {...form.field('crewIds')} />
       <TextField kind="notes" label="Notes" {...form.textField('notes')} />

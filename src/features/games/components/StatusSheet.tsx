@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { Game, GameStatus } from '@/domain/records';
-import { needsNewDate, sheetStatuses } from '@/domain/status';
+import { awaitsNewDate, NOT_POSTPONED, sheetStatuses, UNPOSTPONED } from '@/domain/status';
 import { STATUS_NAMES } from '@/domain/wording';
 import { useForm } from '@/shared/components/forms/useForm';
 import { Sheet } from '@/shared/components/layout/Sheet';
@@ -30,7 +30,7 @@ function NewDate({ game, onChosen }: { game: Game; onChosen: (game: Game) => voi
   }
   return (
     <>
-      <StartFields form={form} />
+      <StartFields form={form} onChange={form.update} />
       <Button label="Save" onPress={save} />
     </>
   );
@@ -66,10 +66,20 @@ export function StatusSheet({ game, onChosen, onClosed }: Props) {
               title={STATUS_NAMES[status]}
               {...CHOICES[status]}
               onPress={() =>
-                needsNewDate(game.status, status) ? setRescheduling(true) : choose({ ...game, status })
+                status === 'scheduled' && awaitsNewDate(game)
+                  ? setRescheduling(true)
+                  : choose({ ...game, status })
               }
             />
           ))}
+          {awaitsNewDate(game) && (
+            <ChoiceRow
+              title={NOT_POSTPONED}
+              icon="arrow-undo-outline"
+              detail="Back to its first date"
+              onPress={() => choose({ ...game, ...UNPOSTPONED })}
+            />
+          )}
           {statuses.length === 0 && (
             <>
               <Text tone="muted">A completed game goes back to scheduled only in the editor.</Text>

@@ -5,7 +5,7 @@ import { blankGame } from '@/domain/changes/games';
 import { dateInput, lineInput, notesInput, optionalAmountInput, timeInput } from '@/domain/inputs';
 import { amountDraft } from '@/domain/numberText';
 import { GAME_STATUSES, SPORT_CODES, type Game, type GameStatus, type Records } from '@/domain/records';
-import { lacksNewDate, NEW_DATE_NEEDED } from '@/domain/status';
+import { hasStarted, lacksNewDate, NEW_DATE_NEEDED } from '@/domain/status';
 import { device } from '@/shared/config/device';
 import { newId } from '@/shared/services/ids';
 
@@ -18,12 +18,17 @@ export function firstDraftGame({ games, settings }: Records, now: Date): Game {
   return blankGame(newId(), sport, thisHour.toISOString(), now);
 }
 
+/** Whoever enters a day's games after working them wants each completed, but not one that is still ahead. */
+export const statusFollowing = (earlier: Game, startAt: string, now: Date): GameStatus =>
+  earlier.status === 'completed' && hasStarted({ startAt }, now) ? 'completed' : 'scheduled';
+
 /** The next game of the day: same place, terms and crew, with teams still to fill in. */
 export function gameFollowing(earlier: Game, now: Date): Game {
   const { sport, location, assignmentLevel, positionId, crewIds, payer, fee, volunteer } = earlier;
   const startAt = new Date(Date.parse(earlier.startAt) + BETWEEN_GAMES_MS).toISOString();
   return {
     ...blankGame(newId(), sport, startAt, now),
+    status: statusFollowing(earlier, startAt, now),
     location,
     assignmentLevel,
     positionId,
@@ -45,16 +50,23 @@ export function startFrom(game: Game, date: string, time: string): string {
   return date === before.date && time === before.time ? game.startAt : localMoment(date, time).toISOString();
 }
 
-const keepsCalledOffStart = (saved: Game | undefined, status: GameStatus, date: string, time: string) =>
-  saved !== undefined && lacksNewDate(saved, { ...saved, status, startAt: startFrom(saved, date, time) });
+/** Undefined while the date or the time is half typed. */
+export const typedStart = ({ date, time }: { date: string; time: string }) =>
+  v.is(dateInput, date) && v.is(timeInput, time) ? localMoment(date, time).toISOString() : undefined;
 
-const startSchema = (saved: Game | undefined, status: GameStatus, time: string) =>
+type Standing = Pick<Game, 'status' | 'postponedFrom'>;
+
+const keepsCalledOffStart = (saved: Game | undefined, standing: Standing, date: string, time: string) =>
+  saved !== undefined &&
+  lacksNewDate(saved, { ...saved, ...standing, startAt: startFrom(saved, date, time) });
+
+const startSchema = (saved: Game | undefined, standing: Standing, time: string) =>
   v.object({
     date: v.config(
       v.pipe(
         dateInput,
         v.check(
-          (date) => !v.is(timeInput, time) || !keepsCalledOffStart(saved, status, date, time),
+          (date) => !v.is(timeInput, time) || !keepsCalledOffStart(saved, standing, date, time),
           NEW_DATE_NEEDED,
         ),
       ),
@@ -68,13 +80,14 @@ export const draftOf = (game: Game) => ({
   ...startDraft(game),
   homeTeam: game.homeTeam,
   awayTeam: game.awayTeam,
+  payer: game.payer,
+  assignmentLevel: game.assignmentLevel,
   fee: amountDraft(game.fee),
   volunteer: game.volunteer,
-  payer: game.payer,
   location: game.location,
-  assignmentLevel: game.assignmentLevel,
   positionId: game.positionId,
   status: game.status,
+  postponedFrom: game.postponedFrom,
   crewIds: game.crewIds,
   notes: game.notes,
 });
@@ -83,11 +96,11 @@ export type GameDraft = ReturnType<typeof draftOf>;
 
 export const feeSchema = optionalAmountInput(device.groupingMark);
 
-const schemaAt = (game: Game, saved: Game | undefined, { status, time }: GameDraft) =>
+const schemaAt = (game: Game, saved: Game | undefined, { status, postponedFrom, time }: GameDraft) =>
   v.pipe(
     v.object({
       sport: v.picklist(SPORT_CODES),
-      ...startSchema(saved, status, time).entries,
+      ...startSchema(saved, { status, postponedFrom }, time).entries,
       homeTeam: lineInput,
       awayTeam: lineInput,
       fee: feeSchema,
@@ -97,6 +110,7 @@ const schemaAt = (game: Game, saved: Game | undefined, { status, time }: GameDra
       assignmentLevel: lineInput,
       positionId: v.string(),
       status: v.picklist(GAME_STATUSES),
+      postponedFrom: v.nullable(v.string()),
       crewIds: v.array(v.string()),
       notes: notesInput,
     }),
@@ -113,4 +127,6 @@ export const gameSchema = (game: Game, saved: Game | undefined) =>
   v.lazy((draft) => schemaAt(game, saved, draft as GameDraft));
 
 export const newStartSchema = (game: Game) =>
-  v.lazy((draft) => startSchema(game, 'scheduled', (draft as GameDraft).time));
+  v.lazy((draft) =>
+    startSchema(game, { status: 'scheduled', postponedFrom: game.postponedFrom }, (draft as GameDraft).time),
+  );

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { nextThreeGames } from '@/domain/agenda';
 import { inSeason, totalEarned, totalOutstanding } from '@/domain/totals';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
@@ -8,14 +7,15 @@ import { Frame } from '@/shared/components/layout/Frame';
 import { Scroll } from '@/shared/components/layout/Scroll';
 import { AmountTile } from '@/shared/components/ui/AmountTile';
 import { Button } from '@/shared/components/ui/Button';
-import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { Rise } from '@/shared/components/ui/Rise';
+import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useBalances } from '@/state/balances';
 import { useCurrentSeason, useToday } from '@/state/today';
+import { AttentionLine } from './AttentionLine';
 import { Destinations } from './Destinations';
 import { FreeGamesCard } from './FreeGamesCard';
 import { HubHeader } from './HubHeader';
-import { AttentionSection } from './NeedsAttention';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const balances = useBalances();
@@ -36,8 +36,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
   return (
     <Frame header={<HubHeader season={season} />} footer={footer}>
-      <Scroll>
-        <View className="flex-row gap-3">
+      <Scroll dense>
+        <Rise className="flex-row gap-3">
           <AmountTile
             label="Earned this season"
             icon="trending-up-outline"
@@ -53,27 +53,33 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             testID="home-outstanding"
             onPress={openMoney}
           />
-        </View>
+        </Rise>
+        <AttentionLine />
         <FreeGamesCard />
-        {balances.length === 0 ? (
-          <EmptyState
-            icon="calendar-outline"
-            title="No games yet"
-            advice="Record a game and its fee to see who owes you what."
-          >
-            <Button label="Add your first game" onPress={addGame} />
-          </EmptyState>
-        ) : (
-          <View className="gap-2">
-            <SectionHeading title="Next up" />
-            {nextGames.map((gameBalance) => (
-              <GameRow key={gameBalance.game.id} gameBalance={gameBalance} />
-            ))}
-            {nextGames.length === 0 && <EmptyLine text="Nothing is scheduled from today on." />}
-          </View>
-        )}
-        <AttentionSection />
-        <Destinations />
+        <Rise order={1} className="gap-2">
+          {balances.length === 0 ? (
+            <EmptyState
+              icon="calendar-outline"
+              title="No games yet"
+              advice="Record a game and its fee to see who owes you what."
+            >
+              <Button label="Add your first game" onPress={addGame} />
+            </EmptyState>
+          ) : (
+            <>
+              <Text role="heading" aria-level={2} variant="heading">
+                Next up
+              </Text>
+              {nextGames.map((gameBalance) => (
+                <GameRow key={gameBalance.game.id} brief gameBalance={gameBalance} />
+              ))}
+              {nextGames.length === 0 && <EmptyLine text="Nothing is scheduled from today on." />}
+            </>
+          )}
+        </Rise>
+        <Rise order={2}>
+          <Destinations />
+        </Rise>
       </Scroll>
     </Frame>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../ui/Text';
+import { useErrorSpot } from './ErrorFinder';
 
 export interface FieldProps<Value> {
   label: string;
@@ -19,9 +20,10 @@ interface Props extends Pick<FieldProps<unknown>, 'error' | 'hint'> {
 /** The label, error and hint around any input. */
 export function Field({ label, error, hint, children }: Props) {
   useAnnouncement(error);
+  const spot = useErrorSpot(error !== undefined);
   const note = error ?? hint;
   return (
-    <View className="gap-1.5">
+    <View ref={spot} className="gap-1.5">
       {!!label && <Text variant="label">{label}</Text>}
       {children}
       {!!note && (

@@ -1,16 +1,17 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ConfirmSheet } from '../feedback/ConfirmSheet';
 import { useEndsUndoOffer } from '../feedback/toastStore';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { Rejections } from './ErrorFinder';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 interface Props {
   title: string;
   subtitle?: string;
-  form: { changed: boolean; blocked: boolean; isFinished(): boolean };
+  form: { changed: boolean; blocked: boolean; rejections: number; isFinished(): boolean };
   saveLabel?: string;
   /** Stays in view above the buttons. */
   summary?: ReactNode;
@@ -21,12 +22,8 @@ interface Props {
 /** A full-screen editor that asks before it lets a draft go, whichever way the user leaves. */
 export function FormScreen({ title, subtitle, form, saveLabel = 'Save', summary, onSave, children }: Props) {
   const navigation = useNavigation();
-  const [exit, setExit] = useState<NavigationAction>();
   useEndsUndoOffer();
-  usePreventRemove(form.changed, ({ data }) => {
-    if (form.isFinished()) navigation.dispatch(data.action);
-    else setExit(data.action);
-  });
+  const discardQuestion = useDiscardQuestion(form.changed, form.isFinished);
 
   const footer = (
     <View className="flex-1 gap-2">
@@ -45,18 +42,8 @@ export function FormScreen({ title, subtitle, form, saveLabel = 'Save', summary,
 
   return (
     <Screen title={title} subtitle={subtitle} footer={footer}>
-      {children}
-      {exit && (
-        <ConfirmSheet
-          destructive
-          title="Discard changes?"
-          message="What you entered here has not been saved."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          onConfirm={() => navigation.dispatch(exit)}
-          onClosed={() => setExit(undefined)}
-        />
-      )}
+      <Rejections value={form.rejections}>{children}</Rejections>
+      {discardQuestion}
     </Screen>
   );
 }

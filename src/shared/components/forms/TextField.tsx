@@ -1,6 +1,9 @@
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../../styles/theme';
+import { Text } from '../ui/Text';
 import { Field, INPUT_TEXT, inputBox, type FieldProps } from './Field';
+import { UNCHAINED, type ChainLink } from './inputChain';
 
 // Typing replaces a prefilled amount. react-native-web selects on a timer, which can swallow the first digit.
 const SELECT_ON_FOCUS: TextInputProps =
@@ -11,7 +14,14 @@ const SELECT_ON_FOCUS: TextInputProps =
 const KINDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   sentence: {},
-  notes: { multiline: true, returnKeyType: 'default', submitBehavior: 'newline', textAlignVertical: 'top' },
+  // iOS lifts a multiline input above the keyboard only if the input does not scroll by itself.
+  notes: {
+    multiline: true,
+    scrollEnabled: false,
+    returnKeyType: 'default',
+    submitBehavior: 'newline',
+    textAlignVertical: 'top',
+  },
   number: { inputMode: 'decimal', ...SELECT_ON_FOCUS },
   phone: { inputMode: 'tel' },
   url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
@@ -27,10 +37,14 @@ const KINDS = {
 export interface TextFieldProps extends FieldProps<string> {
   kind?: keyof typeof KINDS;
   placeholder?: string;
+  /** Stands after the box. */
+  unit?: string;
   /** The label is only spoken; what stands beside the field explains it. */
   unlabelled?: boolean;
-  inputRef?: (input: TextInput | null) => void;
-  onNext?: () => void;
+  /** Its place among a form's text fields. */
+  link?: ChainLink;
+  /** The keyboard's Done key, on a field with none after it. */
+  onDone?: () => void;
 }
 
 export function TextField(props: TextFieldProps) {
@@ -42,27 +56,41 @@ export function TextField(props: TextFieldProps) {
     hint,
     kind = 'name',
     placeholder,
+    unit,
     unlabelled,
-    inputRef,
-    onNext,
+    link: { attach, watch, isLast, focusNext } = UNCHAINED,
+    onDone,
   } = props;
+  const last = useSyncExternalStore(watch, isLast);
+  const input = (
+    <TextInput
+      ref={attach}
+      aria-label={label}
+      value={value}
+      onChangeText={onChange}
+      placeholder={placeholder}
+      placeholderTextColor={colors.faint}
+      keyboardAppearance="dark"
+      autoComplete="off"
+      returnKeyType={last ? 'done' : 'next'}
+      submitBehavior={last ? 'blurAndSubmit' : 'submit'}
+      onSubmitEditing={last ? onDone : focusNext}
+      className={`${inputBox(error)} ${INPUT_TEXT} ${kind === 'notes' ? 'min-h-24 py-3' : ''}`}
+      {...KINDS[kind]}
+    />
+  );
   return (
     <Field label={unlabelled ? undefined : label} error={error} hint={hint}>
-      <TextInput
-        ref={inputRef}
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        placeholder={placeholder}
-        placeholderTextColor={colors.faint}
-        keyboardAppearance="dark"
-        autoComplete="off"
-        returnKeyType={onNext ? 'next' : 'done'}
-        submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-        onSubmitEditing={onNext}
-        className={`${inputBox(error)} ${INPUT_TEXT} ${kind === 'notes' ? 'min-h-24 py-3' : ''}`}
-        {...KINDS[kind]}
-      />
+      {unit ? (
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="shrink grow basis-24">{input}</View>
+          <Text variant="rowTitle" tone="muted" className="shrink grow">
+            {unit}
+          </Text>
+        </View>
+      ) : (
+        input
+      )}
     </Field>
   );
 }

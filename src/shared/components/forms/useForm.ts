@@ -1,10 +1,7 @@
 import memoize from 'lodash/memoize';
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
-
-interface Focusable {
-  focus(): void;
-}
+import { inputChain, type ChainLink } from './inputChain';
 
 interface Binding<Value> {
   value: Value;
@@ -17,13 +14,13 @@ export interface Form<Values, Output = unknown> {
   changed: boolean;
   /** A save was turned down, and a field is still wrong. */
   blocked: boolean;
+  /** How many saves were turned down. Each brings the first error into view. */
+  rejections: number;
   /** For a field inside a list, as in `answers.2.rating`. */
   errorAt(path: string): string | undefined;
   update(changes: Partial<Values>): void;
   field<Key extends keyof Values>(key: Key): Binding<Values[Key]>;
-  textField<Key extends keyof Values>(
-    key: Key,
-  ): Binding<Values[Key]> & { inputRef: (input: Focusable | null) => void; onNext: () => void };
+  textField<Key extends keyof Values>(key: Key): Binding<Values[Key]> & { link: ChainLink };
   /** The stored form of the draft; or undefined, with the errors shown and the first one focused. */
   validate(): Output | undefined;
   /** Runs the save once: the second tap of a double tap does nothing. A save that throws can be tried again. */
@@ -38,8 +35,9 @@ export function useForm<Values extends object, Output>(
 ): Form<Values, Output> {
   const [start] = useState(initial);
   const [values, setValues] = useState(initial);
-  const [showsErrors, setShowsErrors] = useState(false);
-  const [inputs] = useState(() => new Map<keyof Values, Focusable | null>());
+  const [rejections, setRejections] = useState(0);
+  const keys = Object.keys(start) as (keyof Values)[];
+  const [linkOf] = useState(() => inputChain(keys));
   // One setter per field for good, so a keystroke does not draw the other fields again.
   const [setterOf] = useState(() =>
     memoize(
@@ -48,16 +46,11 @@ export function useForm<Values extends object, Output>(
   );
   const finished = useRef(false);
 
-  const keys = Object.keys(start) as (keyof Values)[];
+  const showsErrors = rejections > 0;
   const result = v.safeParse(schema, values);
   const errorOf = (path: PropertyKey) =>
     result.issues?.find((issue) => v.getDotPath(issue) === path)?.message;
   const errorAt = (path: PropertyKey) => (showsErrors ? errorOf(path) : undefined);
-  const focusFirst = (among: (keyof Values)[]) =>
-    among
-      .map((key) => inputs.get(key))
-      .find(Boolean)
-      ?.focus();
 
   const field: Form<Values>['field'] = (key) => ({
     value: values[key],
@@ -69,18 +62,16 @@ export function useForm<Values extends object, Output>(
     values,
     changed: JSON.stringify(values) !== JSON.stringify(start),
     blocked: showsErrors && !result.success,
+    rejections,
     update: (changes) => setValues((current) => ({ ...current, ...changes })),
     field,
     errorAt,
-    textField: (key) => ({
-      ...field(key),
-      inputRef: (input) => void inputs.set(key, input),
-      onNext: () => focusFirst(keys.slice(keys.indexOf(key) + 1)),
-    }),
+    textField: (key) => ({ ...field(key), link: linkOf(key) }),
     validate() {
       if (result.success) return result.output;
-      setShowsErrors(true);
-      focusFirst(keys.filter(errorOf));
+      setRejections(rejections + 1);
+      const firstWrong = keys.find(errorOf);
+      if (firstWrong) linkOf(firstWrong).focus();
       return undefined;
     },
     finish(save) {
