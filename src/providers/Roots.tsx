@@ -2,7 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toasts } from '@/shared/components/feedback/Toasts';
+import { ToastLifetime } from '@/shared/components/feedback/Toasts';
+import { TapShield } from '@/shared/components/ui/TapShield';
 import { device } from '@/shared/config/device';
 import { MoneyContext } from '@/shared/hooks/useMoney';
 import { COLUMN_WIDTH } from '@/shared/styles/theme';
@@ -21,7 +22,6 @@ function Column({ children }: { children: ReactNode }) {
         style={{ maxWidth: COLUMN_WIDTH, paddingTop: top }}
       >
         {children}
-        <Toasts />
       </View>
     </MoneyContext>
   );
@@ -33,6 +33,9 @@ export function Roots({ children }: { children: ReactNode }) {
       <SafeAreaProvider>
         <StatusBar style="light" />
         <Column>{children}</Column>
+        <TapShield />
+        <ToastLifetime slot="notice" />
+        <ToastLifetime slot="offer" />
       </SafeAreaProvider>
     </GestureRoot>
   );

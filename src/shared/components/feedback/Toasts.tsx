@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { dismissToast, LIFETIME_MS, useToasts, type ToastSlot } from './toastStore';
 
-// Clear of footers and the floating button, so a second tap on Save cannot land on Undo.
-const ABOVE_FOOTER = 84;
-
-function ToastAt({ slot }: { slot: ToastSlot }) {
+/** Mounted once for each slot, since a toast outlives the screen that it began on. */
+export function ToastLifetime({ slot }: { slot: ToastSlot }) {
   const toast = useToasts((toasts) => toasts[slot]);
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -18,10 +16,14 @@ function ToastAt({ slot }: { slot: ToastSlot }) {
     const timer = setTimeout(() => dismissToast(slot), LIFETIME_MS[slot]);
     return () => clearTimeout(timer);
   }, [toast, slot]);
+  return null;
+}
 
+function ToastAt({ slot }: { slot: ToastSlot }) {
+  const toast = useToasts((toasts) => toasts[slot]);
   if (!toast) return null;
   return (
-    <View className="flex-row items-center gap-1 rounded-xl border border-edge bg-raised pl-4">
+    <View className="mx-4 my-2 flex-row items-center gap-1 rounded-xl border border-edge bg-raised pl-4">
       <Text role="alert" className="flex-1 py-3">
         {toast.message}
       </Text>
@@ -31,12 +33,18 @@ function ToastAt({ slot }: { slot: ToastSlot }) {
   );
 }
 
+const BOTH = (
+  <>
+    <ToastAt slot="notice" />
+    <ToastAt slot="offer" />
+  </>
+);
+
+function WhileInFront() {
+  return useIsFocused() ? BOTH : null;
+}
+
+/** Toasts take room of their own in the screen's frame, so they never cover a figure or a button. */
 export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <View className="absolute inset-x-4 gap-2" style={{ bottom: bottom + ABOVE_FOOTER }}>
-      <ToastAt slot="notice" />
-      <ToastAt slot="offer" />
-    </View>
-  );
+  return use(NavigationContext) ? <WhileInFront /> : BOTH;
 }

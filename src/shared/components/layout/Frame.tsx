@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toasts } from '../feedback/Toasts';
 
 interface Props {
   header?: ReactNode;
@@ -18,6 +19,7 @@ export function Frame({ header, footer, testID, children }: Props) {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} className="flex-1">
         {header}
         <View className="flex-1">{children}</View>
+        <Toasts />
         {footer && <View className="flex-row gap-3 border-t border-raised px-4 py-3">{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -7,7 +7,9 @@ import { colors, COLUMN_WIDTH, type Tone } from '../../styles/theme';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconDisc } from '../ui/IconDisc';
+import { useGuardedTap } from '../ui/tapGuard';
 import { Text } from '../ui/Text';
+import { AskingHandle, DraftQuestion } from './DraftQuestion';
 import type { SheetControl } from './useSheet';
 
 const HANDLE_AND_BORDER = 26;
@@ -21,7 +23,7 @@ interface Props {
   footer?: ReactNode;
   /** The children are a list that scrolls by itself, in a sheet of full height. */
   holdsList?: boolean;
-  /** Holds typed text, which a stray tap outside must not lose. */
+  /** Holds typed text, so the sheet asks before it closes. */
   holdsDraft?: boolean;
   children?: ReactNode;
 }
@@ -44,6 +46,15 @@ export function Sheet({
   // The library's height is fixed, so the measured content caps it.
   const [bodyHeight, setBodyHeight] = useState(tallest);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [asking, setAsking] = useState(false);
+  // A sheet is a window of its own, above the shield that guards the screens.
+  const guarded = useGuardedTap((tap) => tap !== null);
+  const dismiss = () => (holdsDraft ? setAsking(true) : control.close());
+  const shownFooter = asking ? (
+    <DraftQuestion onKeep={() => setAsking(false)} onDiscard={control.close} />
+  ) : (
+    footer
+  );
 
   useEffect(() => {
     if (control.closing) sheet.current?.close();
@@ -63,7 +74,7 @@ export function Sheet({
           </Text>
         )}
       </View>
-      <IconButton label="Close" icon="close" onPress={control.close} />
+      <IconButton label="Close" icon="close" onPress={dismiss} />
     </View>
   );
 
@@ -73,15 +84,16 @@ export function Sheet({
       height={tallest}
       openDuration={duration}
       closeDuration={duration}
-      draggable
-      closeOnPressBack
+      draggable={!holdsDraft}
       closeOnPressMask={!holdsDraft}
       onClose={Platform.OS === 'ios' ? undefined : control.closed}
       customModalProps={{
         'aria-label': title,
         statusBarTranslucent: true,
+        onRequestClose: dismiss,
         onDismiss: Platform.OS === 'ios' ? control.closed : undefined,
       }}
+      customAvoidingViewProps={{ pointerEvents: guarded ? 'none' : 'auto' }}
       customStyles={{
         wrapper: { backgroundColor: colors.scrim, paddingTop: insets.top },
         draggableIcon: { width: 42, height: 4, backgroundColor: colors.edge },
@@ -98,6 +110,7 @@ export function Sheet({
         },
       }}
     >
+      {holdsDraft && !control.closing && <AskingHandle onAsk={dismiss} />}
       {holdsList ? (
         <View className="flex-1">
           <View className="px-4">{heading}</View>
@@ -118,7 +131,7 @@ export function Sheet({
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       >
-        {footer && <View className="gap-3 border-t border-raised px-4 pt-3">{footer}</View>}
+        {shownFooter && <View className="gap-3 border-t border-raised px-4 pt-3">{shownFooter}</View>}
       </View>
     </RBSheet>
   );

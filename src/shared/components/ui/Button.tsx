@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const KINDS = {
@@ -25,11 +26,11 @@ export interface ButtonProps {
 export function Button({ label, onPress, kind = 'main', icon, disabled, busy, grow }: ButtonProps) {
   const { surface, tone } = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-2 py-1 ${surface} ${
         grow ? 'flex-1' : ''
       } ${disabled ? 'opacity-50' : 'active:opacity-80'}`}
@@ -42,6 +43,6 @@ export function Button({ label, onPress, kind = 'main', icon, disabled, busy, gr
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

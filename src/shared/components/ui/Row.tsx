@@ -1,8 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../../styles/theme';
 import { Captions, type Lines } from './Captions';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -18,10 +19,10 @@ interface Props {
 /** The compact card that every list but the games' is made of. */
 export function Row({ title, onPress, icon, details, figure, tone, testID }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-raised bg-card p-3 active:bg-raised"
     >
       {icon && <IconDisc name={icon} tone={tone} />}
@@ -39,6 +40,6 @@ export function Row({ title, onPress, icon, details, figure, tone, testID }: Pro
         <Captions lines={details} />
       </View>
       <Icon name="chevron-forward" size={16} />
-    </Pressable>
+    </Tappable>
   );
 }

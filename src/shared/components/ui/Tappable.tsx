@@ -1,0 +1,19 @@
+import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { guardTap } from './tapGuard';
+
+interface Props extends Omit<PressableProps, 'onPress'> {
+  onPress: () => void;
+  /** It stays where it is, and quick taps on it are meant, as on a stepper. */
+  repeats?: boolean;
+}
+
+/** What every control is made of, so that none acts on the second tap of a double tap. */
+export function Tappable({ onPress, repeats, ...props }: Props) {
+  function press(event?: GestureResponderEvent) {
+    const { pageX, pageY = 0 } = event?.nativeEvent ?? {};
+    // A keyboard or a screen reader gives no position.
+    if (pageX && !repeats) guardTap({ pageX, pageY });
+    onPress();
+  }
+  return <Pressable {...props} onPress={press} />;
+}
