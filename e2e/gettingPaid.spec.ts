@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { countTaps, field, marked, openApp, storedIn, tap, words } from '@testing/browser';
-import { aGame, aPayment, daysFromNow, recordsWith } from '@testing/records';
+import { button, countTaps, field, marked, openApp, storedIn, tap, words } from '@testing/browser';
+import { aGame, aPayment, daysFromNow, owedGames, PRO, recordsWith } from '@testing/records';
 
 const nineGames = () =>
   Array.from({ length: 9 }, (_, index) =>
@@ -56,7 +56,7 @@ test('one check for all of a payer’s games is 4 taps', async ({ page }) => {
   const taps = await countTaps(page);
   await openCheckForm(page);
   await tap(page, 'Save payment');
-  await expect(words(page, 'Paid up')).toBeVisible();
+  await expect(words(page, /^Paid up$/)).toBeVisible();
   expect(await taps()).toBe(4);
 });
 
@@ -104,4 +104,103 @@ test('Money says why earned minus paid is not what is outstanding', async ({ pag
   await tap(page, 'Money');
   await expect(marked(page, 'money-outstanding')).toHaveText('$60.00');
   await expect(words(page, '+ Overpaid').locator('..')).toContainText('$20.00');
+});
+
+test('a net deposit for all of a payer’s games is 5 taps', async ({ page }) => {
+  await openApp(page, recordsWith({ games: owedGames(Array(7).fill(7500)) }));
+  const taps = await countTaps(page);
+  await openCheckForm(page);
+  await field(page, 'Amount').fill('483');
+  await expect(marked(page, 'remaining-balance')).toHaveText('$42.00');
+  await tap(page, 'Deduction');
+  await expect(marked(page, 'remaining-balance')).toHaveText('$0.00');
+  await tap(page, 'Save payment');
+  await expect(words(page, /^Paid up$/)).toBeVisible();
+  expect(await taps()).toBe(5);
+  await tap(page, 'Back');
+  await expect(marked(page, 'money-earned')).toHaveText('$483.00');
+  await expect(words(page, '− Deductions').locator('..')).toContainText('$42.00');
+});
+
+test('correcting a check is 5 taps', async ({ page }) => {
+  const games = nineGames();
+  const payments = games
+    .slice(0, 8)
+    .map((game, index) => aPayment(game, index < 7 ? 6000 : 3000, { batchId: 'check' }));
+  await openApp(page, recordsWith({ games, payments }));
+  const taps = await countTaps(page);
+  await tap(page, 'Money', 'Payments received');
+  await marked(page, 'receipt-row').click();
+  await tap(page, 'Edit');
+  await expect(field(page, 'Amount')).toHaveValue('450.00');
+  await field(page, 'Amount').fill('500');
+  await expect(marked(page, 'remaining-balance')).toHaveText('$40.00');
+  await tap(page, 'Save payment');
+  await expect
+    .poll(async () => (await storedIn(page)).payments.map(({ amount }) => amount))
+    .toEqual([...Array(8).fill(6000), 2000]);
+  expect(await taps()).toBe(5);
+});
+
+test('last year’s income by payer is 3 taps, and goes by the date paid', async ({ page }) => {
+  const year = new Date().getFullYear();
+  const games = owedGames([6000, 7000], { startAt: new Date(year - 1, 10, 14).toISOString() });
+  const payments = [
+    aPayment(games[0], 6000, { paidOn: `${year - 1}-12-31` }),
+    aPayment(games[1], 7000, { paidOn: `${year}-01-01` }),
+  ];
+  await openApp(page, recordsWith({ games, payments }));
+  const taps = await countTaps(page);
+  await tap(page, 'Money');
+  await expect(button(page, 'Payments received')).toBeInViewport();
+  await tap(page, 'Payments received');
+  await expect(marked(page, 'received-total')).toHaveText('$70.00');
+  await tap(page, 'Previous year');
+  await expect(marked(page, 'received-total')).toHaveText('$60.00');
+  await expect(words(page, 'By payer').locator('..')).toHaveText('By payerMetro$60.00');
+  expect(await taps()).toBe(3);
+});
+
+test('a reminder is 3 taps', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page, recordsWith({ games: owedGames([6000, 4500]) }));
+  const taps = await countTaps(page);
+  await tap(page, 'Money');
+  await marked(page, 'payer-row').click();
+  await tap(page, 'Send reminder');
+  await expect(words(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /Team 1 vs Lincoln, \$60.00\n.*Team 2 vs Lincoln, \$45.00\n\nTotal: \$105.00/,
+  );
+  expect(await taps()).toBe(3);
+});
+
+test('a toast has room of its own between the list and the buttons', async ({ page }) => {
+  await openApp(page, recordsWith({ games: nineGames(), entitlement: PRO }));
+  await openCheckForm(page);
+  await field(page, 'Amount').fill('10');
+  await tap(page, 'Save payment');
+  const toast = await button(page, 'Undo').locator('..').boundingBox();
+  const listBottom = await marked(page, 'game-row')
+    .first()
+    .evaluate((row) => {
+      let list = row;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      return list.getBoundingClientRect().bottom;
+    });
+  expect(listBottom).toBeLessThanOrEqual(toast.y);
+  expect(toast.y + toast.height).toBeLessThanOrEqual((await button(page, 'Record payment').boundingBox()).y);
+});
+
+test('a drag, and the browser’s Back, ask before a typed amount is dropped', async ({ page }) => {
+  await openApp(page, recordsWith({ games: [aGame()] }));
+  await marked(page, 'game-row').click();
+  await tap(page, 'Add payment');
+  await field(page, 'Amount').fill('25');
+  await marked(page, 'sheet-handle').dragTo(marked(page, 'remaining-balance'));
+  await tap(page, 'Keep editing');
+  await page.goBack();
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save payment');
+  await expect(marked(page, 'game-balance')).toHaveText('$35.00');
 });

@@ -42,6 +42,19 @@ export const aGame = (changes: Partial<Game> = {}): Game => ({
   ...changes,
 });
 
+/** Completed games of one payer, oldest first and all in the last few minutes, so in this season. */
+export const owedGames = (fees: number[], changes: Partial<Game> = {}) =>
+  fees.map((fee, index) =>
+    aGame({
+      status: 'completed',
+      payer: 'Metro',
+      fee,
+      homeTeam: `Team ${index + 1}`,
+      startAt: daysFromNow((index - fees.length) / 1e5),
+      ...changes,
+    }),
+  );
+
 export const aPayment = (game: Game, amount: number, changes: Partial<Payment> = {}): Payment => ({
   id: nextId('payment'),
   gameId: game.id,

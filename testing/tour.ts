@@ -4,7 +4,7 @@ import { calendarDateOf } from '@/domain/calendar';
 import type { Records } from '@/domain/records';
 import { button, marked } from './browser';
 import { career } from './career';
-import { aCrewMember, aGame, aPayment, aReview, aTrip, daysFromNow } from './records';
+import { aCrewMember, aGame, anAdjustment, aPayment, aReview, aTrip, daysFromNow } from './records';
 
 export type Tap = string | RegExp | { testId: string };
 
@@ -22,13 +22,18 @@ export const TOUR: Record<string, Tap[]> = {
   'Game detail': [GAME],
   'Status sheet': [GAME, 'Change status'],
   'Payment sheet': [GAME, 'Add payment'],
+  'Adjustment sheet': [GAME, 'Add adjustment'],
   'Delete confirmation': [GAME, 'Delete game'],
   Money: ['Money'],
   'Other seasons': ['Money', /^Owed from other seasons/],
   Payer: ['Money', PAYER],
+  'Paid-up payers': ['Money', 'Paid-up payers'],
+  'Write off': ['Money', PAYER, 'Write off'],
+  'Rename payer': ['Money', PAYER, 'Rename'],
   'Record payment': ['Money', PAYER, 'Record payment'],
   'Payments received': RECEIVED,
   'Check detail': [...RECEIVED, /^Check · Tri-County/],
+  'Edit check': [...RECEIVED, /^Check · Tri-County/, 'Edit'],
   'Edit payment': [...RECEIVED, /^Check · Tri-County/, GAME],
   Costs: ['Mileage & Expenses'],
   'Trip editor': ['Mileage & Expenses', 'Add mileage'],
@@ -87,7 +92,11 @@ export function tourRecords(gameCount: number, seed?: number): Records {
     payments: [
       ...base.payments,
       aPayment(next, 2500),
-      ...paid.map((game) => aPayment(game, game.fee, check)),
+      ...paid.map((game) => aPayment(game, game.fee - 98_765, { ...check, id: `share-${game.id}` })),
+    ],
+    adjustments: [
+      anAdjustment(next, 'travel', 1_234_500),
+      ...paid.map((game) => anAdjustment(game, 'deduction', 98_765, `share-${game.id}`)),
     ],
     mileage: [...base.mileage, aTrip({ gameId: next.id, from: 'Home', to: long.location })],
     reviews: [...base.reviews, ...paid.map((game) => aReview(game, undefined, 'Stayed wide on counters.'))],

@@ -6,7 +6,7 @@ import { ExportScreen } from '@/features/export';
 import { GameDetailScreen, GameEditorScreen, GamesScreen } from '@/features/games';
 import { HomeScreen, NeedsAttentionScreen } from '@/features/home';
 import { ImportScreen } from '@/features/import';
-import { MoneyScreen, OtherSeasonsScreen, PayerScreen } from '@/features/money';
+import { MoneyScreen, OtherSeasonsScreen, PaidUpPayersScreen, PayerScreen } from '@/features/money';
 import { OnboardingScreen } from '@/features/onboarding';
 import { PaymentsReceivedScreen, ReceiptDetailScreen, RecordPaymentScreen } from '@/features/payments';
 import { PerformanceScreen, ReviewDetailScreen, ReviewEditorScreen } from '@/features/reviews';
@@ -42,6 +42,7 @@ export function RootStack() {
             <Stack.Screen name="Money" getComponent={() => MoneyScreen} />
             <Stack.Screen name="OtherSeasons" getComponent={() => OtherSeasonsScreen} />
             <Stack.Screen name="Payer" getComponent={() => PayerScreen} />
+            <Stack.Screen name="PaidUpPayers" getComponent={() => PaidUpPayersScreen} />
             <Stack.Screen name="RecordPayment" getComponent={() => RecordPaymentScreen} />
             <Stack.Screen name="PaymentsReceived" getComponent={() => PaymentsReceivedScreen} />
             <Stack.Screen name="ReceiptDetail" getComponent={() => ReceiptDetailScreen} />

@@ -10,6 +10,14 @@ export interface Due {
 
 const NO_STEPS: Steps = { travel: 0, bonus: 0, deduction: 0, write_off: 0, cancellation_fee: 0 };
 
+export const lowersDue = (kind: AdjustmentKind) => kind === 'deduction' || kind === 'write_off';
+
+/** The kinds that count on a game of its status. */
+export const kindsFor = ({ status }: Game): [AdjustmentKind, ...AdjustmentKind[]] =>
+  status === 'canceled'
+    ? ['cancellation_fee', 'deduction', 'write_off']
+    : ['travel', 'bonus', 'deduction', 'write_off'];
+
 /** What a game should bring in. Every figure of money owed starts here, never from the fee itself. */
 export function dueFor(game: Game, adjustments: readonly Adjustment[], paid: number): Due {
   const canceled = game.status === 'canceled';

@@ -12,19 +12,35 @@ export const totalEarned = (balances: GameBalance[]) => sumOf(balances, ({ earne
 export const totalOutstanding = (balances: GameBalance[]) =>
   sumOf(balances, ({ outstanding }) => outstanding);
 
-/** These always satisfy: outstanding = earned - paid + overpaid + paidAhead + owedAhead. */
+/**
+ * These always satisfy:
+ * earned = fees + travel + bonus - deductions - writeOffs + paidForCanceled, and
+ * outstanding = earned - paid + overpaid + paidAhead + owedAhead + owedForCanceled.
+ */
 export function totalsOf(balances: GameBalance[]) {
+  const played = balances.filter(({ game }) => wasPlayed(game.status));
   const ahead = balances.filter(({ game }) => isAhead(game.status));
+  const canceled = balances.filter(({ game }) => game.status === 'canceled');
+  const adjusted = played.filter(({ adjustments }) => adjustments.length > 0);
   return {
+    fees: sumOf(played, ({ game }) => game.fee),
+    travel: sumOf(adjusted, ({ steps }) => steps.travel),
+    bonus: sumOf(adjusted, ({ steps }) => steps.bonus),
+    deductions: sumOf(adjusted, ({ steps }) => steps.deduction),
+    writeOffs: sumOf(adjusted, ({ steps }) => steps.write_off),
+    paidForCanceled: totalEarned(canceled),
     earned: totalEarned(balances),
     paid: sumOf(balances, ({ paid }) => paid),
     outstanding: totalOutstanding(balances),
     upcoming: sumOf(ahead, ({ upcoming }) => upcoming),
-    overpaid: sumOf(balances, ({ game, over }) => (wasPlayed(game.status) ? over : 0)),
+    overpaid: sumOf(played, ({ over }) => over),
     paidAhead: sumOf(ahead, ({ paid }) => paid),
     owedAhead: totalOutstanding(ahead),
+    owedForCanceled: totalOutstanding(canceled),
   };
 }
+
+export type Totals = ReturnType<typeof totalsOf>;
 
 export const earnedByMonth = (balances: GameBalance[], season: Season) =>
   Array.from({ length: 12 }, (_, offset) => ({

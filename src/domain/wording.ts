@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import type { Expense, Game, GameStatus, PayMethod } from './records';
+import type { AdjustmentKind, Expense, Game, GameStatus, PayMethod } from './records';
 import { sportOf } from './sports';
 
 export const STATUS_NAMES: Record<GameStatus, string> = {
@@ -17,6 +17,14 @@ export const METHOD_NAMES: Record<PayMethod, string> = {
   payment_app: 'Payment app',
   payroll: 'Payroll',
   other: 'Other',
+};
+
+export const ADJUSTMENT_NAMES: Record<AdjustmentKind, string> = {
+  travel: 'Travel',
+  bonus: 'Bonus',
+  deduction: 'Deduction',
+  write_off: 'Write off',
+  cancellation_fee: 'Cancellation fee',
 };
 
 export const EXPENSE_NAMES: Record<Expense['category'], string> = {

@@ -1,38 +1,38 @@
+import type { ReceiptRecords } from '../receipts';
 import type { Payment, Records } from '../records';
-import type { Share } from '../splitPayment';
-import { amend, upsert } from './lists';
+import { amend, upsert, without } from './lists';
 
-export type PaymentDetails = Pick<Payment, 'paidOn' | 'method' | 'note'>;
-
-export function withReceiptDetails(records: Records, batchId: string, details: PaymentDetails): Records {
-  const { paidOn, method, note } = details;
-  const payments = amend(
-    records.payments,
-    (payment) => payment.batchId === batchId,
-    (share) => ({ ...share, paidOn, method, note }),
-  );
-  return { ...records, payments };
+function replacing<Item extends { id: string }>(items: Item[], old: Item[], saved: Item[]) {
+  const dropped = new Set(old.map(({ id }) => id));
+  for (const { id } of saved) dropped.delete(id);
+  return upsert(dropped.size > 0 ? without(items, ({ id }) => dropped.has(id)) : items, saved);
 }
 
 /** The date, method and note of one share belong to its whole receipt. */
-export function withPayment(records: Records, payment: Payment): Records {
-  const changed = { ...records, payments: upsert(records.payments, [payment]) };
-  return payment.batchId === null ? changed : withReceiptDetails(changed, payment.batchId, payment);
+function withSharedDetails(payments: Payment[], lead: Payment | undefined) {
+  if (!lead?.batchId) return payments;
+  const { batchId, paidOn, method, note } = lead;
+  return amend(
+    payments,
+    (share) =>
+      share.batchId === batchId &&
+      (share.paidOn !== paidOn || share.method !== method || share.note !== note),
+    (share) => ({ ...share, paidOn, method, note }),
+  );
 }
 
-export function withReceipt(
-  records: Records,
-  batchId: string,
-  shares: Share[],
-  details: PaymentDetails,
-): Records {
-  const { paidOn, method, note } = details;
-  const paying = shares.filter(({ amount }) => amount > 0);
-  const payments = paying.map(({ gameId, amount }, index): Payment => {
-    return { id: `${batchId}-${index}`, gameId, amount, paidOn, method, note, batchId };
-  });
-  return { ...records, payments: [...withoutReceipt(records, batchId).payments, ...payments] };
-}
+/** Saves a receipt, or one share of it, in place of what it was before. */
+export const withReceipt = (records: Records, receipt: ReceiptRecords, before?: ReceiptRecords): Records => ({
+  ...records,
+  payments: withSharedDetails(
+    replacing(records.payments, before?.payments ?? [], receipt.payments),
+    receipt.payments[0],
+  ),
+  adjustments: replacing(records.adjustments, before?.adjustments ?? [], receipt.adjustments),
+});
+
+export const withPayment = (records: Records, payment: Payment) =>
+  withReceipt(records, { payments: [payment], adjustments: [] });
 
 /** A payment takes its adjustments along, except those of other games, which pass to another share. */
 export function withoutPayments(records: Records, matches: (payment: Payment) => boolean): Records {

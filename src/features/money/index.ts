@@ -1,3 +1,4 @@
 export { MoneyScreen } from './components/MoneyScreen';
 export { OtherSeasonsScreen } from './components/OtherSeasonsScreen';
+export { PaidUpPayersScreen } from './components/PaidUpPayersScreen';
 export { PayerScreen } from './components/PayerScreen';

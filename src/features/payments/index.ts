@@ -1,6 +1,10 @@
-export { ReceiptDetailScreen } from './components/ReceiptDetailScreen';
+export { AdjustmentSheet } from './components/AdjustmentSheet';
+export { GameFee } from './components/GameFee';
 export { GamePayments } from './components/GamePayments';
 export { PaymentSheet } from './components/PaymentSheet';
 export { PaymentsReceivedScreen } from './components/PaymentsReceivedScreen';
+export { ReceiptDetailScreen } from './components/ReceiptDetailScreen';
+export { ReceiptRow } from './components/ReceiptRow';
 export { RecordPaymentScreen } from './components/RecordPaymentScreen';
-export { paymentInFull } from './utils/paymentDraft';
+export { useReceiptOpener } from './hooks/useReceiptOpener';
+export { useShrinkingReceipts } from './hooks/useShrinkingReceipts';

@@ -10,10 +10,12 @@ export type Routes = {
   GameEditor: { gameId?: string; followsGameId?: string } | undefined;
   Money: undefined;
   OtherSeasons: { season: string };
-  Payer: { payer: string };
+  /** `renamedFrom` is where the page goes back to if the renaming is undone. */
+  Payer: { payer: string; renamedFrom?: string };
+  PaidUpPayers: undefined;
   /** For a payer's games, for chosen games (ids joined by commas), or to correct a receipt. */
   RecordPayment: { payer?: string; gameIds?: string; batchId?: string };
-  PaymentsReceived: { season: string };
+  PaymentsReceived: undefined;
   ReceiptDetail: { batchId: string };
   Costs: undefined;
   TripEditor: { tripId?: string; gameId?: string } | undefined;

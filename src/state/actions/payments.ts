@@ -1,34 +1,38 @@
+import type { GameBalance } from '@/domain/balances';
 import { withGames } from '@/domain/changes/games';
-import {
-  withReceipt,
-  withReceiptDetails,
-  withoutReceipt,
-  withoutPayment,
-  withPayment,
-  type PaymentDetails,
-} from '@/domain/changes/payments';
-import type { Game, Payment } from '@/domain/records';
-import type { Share } from '@/domain/splitPayment';
+import { withPayerRenamed, withWriteOffs } from '@/domain/changes/payers';
+import { withoutPayment, withoutReceipt, withReceipt } from '@/domain/changes/payments';
+import type { ReceiptRecords } from '@/domain/receipts';
+import type { Game } from '@/domain/records';
+import { pluralize } from '@/domain/wording';
+import { newId } from '@/shared/services/ids';
 import { commit } from '../commit';
 
-const SAVED = 'Payment saved';
+export interface ReceiptSave {
+  receipt: ReceiptRecords;
+  /** What it was, when it is being corrected. */
+  before?: ReceiptRecords;
+  completes: Game[];
+}
 
-export const savePayment = (payment: Payment) =>
-  commit((records) => withPayment(records, payment), { message: SAVED });
-
-export const saveGameWithPayment = (game: Game, payment: Payment) =>
-  commit((records) => withPayment(withGames(records, [game]), payment), {
-    message: 'Game and payment saved',
+export function saveReceipt({ receipt, before, completes }: ReceiptSave) {
+  const completed = completes.map((game): Game => ({ ...game, status: 'completed' }));
+  const also = completed.length > 0 ? `, ${pluralize(completed.length, 'game')} completed` : '';
+  commit((records) => withReceipt(withGames(records, completed), receipt, before), {
+    message: `Payment saved${also}`,
   });
-
-export const saveReceipt = (batchId: string, shares: Share[], details: PaymentDetails) =>
-  commit((records) => withReceipt(records, batchId, shares, details), { message: SAVED });
-
-export const saveReceiptDetails = (batchId: string, details: PaymentDetails) =>
-  commit((records) => withReceiptDetails(records, batchId, details), { message: SAVED });
+}
 
 export const deletePayment = (id: string) =>
   commit((records) => withoutPayment(records, id), { message: 'Payment deleted' });
 
 export const deleteReceipt = (batchId: string) =>
   commit((records) => withoutReceipt(records, batchId), { message: 'Payment deleted' });
+
+export const writeOff = (unpaid: GameBalance[]) =>
+  commit((records) => withWriteOffs(records, unpaid, newId), {
+    message: `${pluralize(unpaid.length, 'game')} written off`,
+  });
+
+export const renamePayer = (from: string, to: string) =>
+  commit((records) => withPayerRenamed(records, from, to), { message: 'Payer renamed' });

@@ -59,10 +59,15 @@ export const TABLES = {
       Fee: ({ game }) => amount(game.fee),
       Earned: ({ earned }) => amount(earned),
       Paid: ({ paid }) => amount(paid),
-      // Zero for a canceled game, which is not owed.
-      Balance: ({ outstanding, upcoming }) => amount(outstanding + upcoming),
+      Balance: ({ balance }) => amount(balance),
       Outstanding: ({ outstanding }) => amount(outstanding),
       Notes: ({ game }) => game.notes,
+      Travel: ({ steps }) => amount(steps.travel),
+      Bonus: ({ steps }) => amount(steps.bonus),
+      Deductions: ({ steps }) => amount(steps.deduction),
+      'Written off': ({ steps }) => amount(steps.write_off),
+      'Cancellation fee': ({ steps }) => amount(steps.cancellation_fee),
+      Due: ({ due }) => amount(due),
     }),
 
   payments: (records: Records, year: Year) =>

@@ -17,7 +17,7 @@ export function BalanceCard({ gameBalance, children }: { gameBalance: GameBalanc
   const room = useColumnWidth() - 34;
   const { game, due, paid, balance, over } = gameBalance;
   const { word, tone } = describeStanding(gameBalance);
-  const canceled = game.status === 'canceled';
+  const notOwed = game.status === 'canceled' && due === 0;
 
   return (
     <View className="gap-4 rounded-3xl border border-lime/30 bg-card p-4">
@@ -25,7 +25,7 @@ export function BalanceCard({ gameBalance, children }: { gameBalance: GameBalanc
         <StatusWord status={game.status} />
         <View className={`rounded-full px-3 py-1 ${TONES[tone].tint}`}>
           <Text variant="label" tone={tone}>
-            {over > 0 && !canceled ? `${word} by ${money(over)}` : word}
+            {over > 0 ? `${word} by ${money(over)}` : word}
           </Text>
         </View>
       </View>
@@ -39,10 +39,10 @@ export function BalanceCard({ gameBalance, children }: { gameBalance: GameBalanc
         </Text>
         <FittedFigure
           testID="game-balance"
-          text={canceled ? word : money(balance)}
+          text={notOwed ? word : money(balance)}
           size={36}
           room={room}
-          tone={tone === 'muted' ? 'white' : tone}
+          tone={tone === 'muted' && !notOwed ? 'white' : tone}
         />
       </View>
       {due > 0 && (

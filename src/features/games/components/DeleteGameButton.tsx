@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { GameBalance } from '@/domain/balances';
 import { milesDriven } from '@/domain/mileage';
 import { pluralize } from '@/domain/wording';
+import { useShrinkingReceipts } from '@/features/payments';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { deleteGame } from '@/state/actions/games';
@@ -16,6 +17,7 @@ export function DeleteGameButton({
   const money = useMoney();
   const trips = useRecords(({ mileage }) => mileage).filter(({ gameId }) => gameId === game.id);
   const reviewed = useRecords(({ reviews }) => reviews.some(({ gameId }) => gameId === game.id));
+  const receipts = useShrinkingReceipts(payments);
   const lost = [
     due > 0 && `its ${money(due)} fee`,
     payments.length > 0 && `${money(paid)} in ${pluralize(payments.length, 'payment')}`,
@@ -26,7 +28,8 @@ export function DeleteGameButton({
   return (
     <DeleteButton
       what="game"
-      consequence={`${lost.length > 0 ? `You will lose ${lost.join(', ')}.` : 'It has no payments, mileage or review.'} Expenses are kept.`}
+      consequence={`${lost.length > 0 ? `You will lose ${lost.join(', ')}.` : 'It has no payments, mileage or review.'} Expenses are kept.${receipts.warning}`}
+      alternatives={receipts.alternatives}
       onDelete={() => {
         navigation.goBack();
         deleteGame(game.id);

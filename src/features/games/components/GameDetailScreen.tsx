@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { joinWithDots } from '@/domain/wording';
 import { GameMileage } from '@/features/costs';
-import { GamePayments } from '@/features/payments';
+import { GameFee, GamePayments } from '@/features/payments';
 import { GameReview } from '@/features/reviews';
 import { Scroll } from '@/shared/components/layout/Scroll';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
@@ -51,6 +51,7 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
           />
         </BalanceCard>
         <GamePayments payments={payments} />
+        <GameFee gameBalance={gameBalance} />
         <GameFacts game={game} />
         <GameMileage gameId={gameId} />
         <GameReview game={game} />

@@ -6,11 +6,9 @@ import { Card } from '@/shared/components/ui/Card';
 import { Fact } from '@/shared/components/ui/Fact';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
-import { useMoney } from '@/shared/hooks/useMoney';
 import { useRecords } from '@/state/recordsStore';
 
 export function GameFacts({ game }: { game: Game }) {
-  const money = useMoney();
   const members = useRecords(({ crew }) => crew);
   return (
     <View className="gap-2">
@@ -23,7 +21,6 @@ export function GameFacts({ game }: { game: Game }) {
         <Fact name="Level" value={game.assignmentLevel} />
         <Fact name="Position" value={positionOf(game)?.label} />
         <Fact name="Crew" value={crewNames(members, game.crewIds)} />
-        <Fact name="Fee" value={game.fee > 0 ? money(game.fee) : undefined} />
         <Fact name="Paid by" value={game.payer} />
         {game.notes !== '' && (
           <Text selectable tone="muted">

@@ -1,34 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import type { GameBalance } from '@/domain/balances';
+import { useState, type ComponentProps } from 'react';
 import { lacksFee } from '@/domain/agenda';
-import type { Payment } from '@/domain/records';
+import type { GameBalance } from '@/domain/balances';
 import { canBecome } from '@/domain/status';
-import { paymentInFull, PaymentSheet } from '@/features/payments';
-import { useFreeLimitGate } from '@/features/subscription';
-import type { SheetControl } from '@/shared/components/layout/useSheet';
+import { AdjustmentSheet, PaymentSheet } from '@/features/payments';
 import { Button } from '@/shared/components/ui/Button';
-import { saveGameWithPayment } from '@/state/actions/payments';
 
-const COMPLETE = 'Complete and get paid';
+type Paying = Pick<ComponentProps<typeof PaymentSheet>, 'completes' | 'resumed'>;
 
 /** Game Detail's footer: the next thing to do about this game's money. */
 export function PayActions({ gameBalance }: { gameBalance: GameBalance }) {
   const navigation = useNavigation();
-  const gate = useFreeLimitGate();
-  const [draft, setDraft] = useState<{ payment: Payment; completes: boolean }>();
-  const { game, balance } = gameBalance;
+  const [paying, setPaying] = useState<Paying>();
+  const [charging, setCharging] = useState(false);
+  const { game, balance, steps } = gameBalance;
+  const canceled = game.status === 'canceled';
   const canComplete = balance > 0 && canBecome(game.status, 'completed');
-  const needsFee = lacksFee(game) && game.status !== 'canceled';
-  const open = (completes: boolean) => setDraft({ payment: paymentInFull(gameBalance), completes });
-
-  function completeWith(payment: Payment, sheet: SheetControl) {
-    function save() {
-      saveGameWithPayment({ ...game, status: 'completed' }, payment);
-      sheet.close();
-    }
-    gate(save, { sheet, onDismissed: () => setDraft({ payment, completes: true }) });
-  }
 
   return (
     <>
@@ -36,25 +23,30 @@ export function PayActions({ gameBalance }: { gameBalance: GameBalance }) {
         grow
         kind={canComplete || balance === 0 ? 'quiet' : 'main'}
         label="Add payment"
-        onPress={() => open(false)}
+        onPress={() => setPaying({})}
       />
-      {canComplete && <Button grow label={COMPLETE} onPress={() => open(true)} />}
-      {needsFee && (
+      {canComplete && (
+        <Button grow label="Complete and get paid" onPress={() => setPaying({ completes: true })} />
+      )}
+      {canceled && steps.cancellation_fee === 0 && (
+        <Button grow label="Add cancellation fee" onPress={() => setCharging(true)} />
+      )}
+      {!canceled && !canComplete && lacksFee(game) && (
         <Button
           grow
           label="Set the fee"
           onPress={() => navigation.navigate('GameEditor', { gameId: game.id })}
         />
       )}
-      {draft && (
+      {paying && (
         <PaymentSheet
-          title={draft.completes ? COMPLETE : 'New payment'}
+          {...paying}
           gameBalance={gameBalance}
-          payment={draft.payment}
-          onSave={draft.completes ? completeWith : undefined}
-          onClosed={() => setDraft(undefined)}
+          onPaywallDismissed={(resumed) => setPaying({ completes: true, resumed })}
+          onClosed={() => setPaying(undefined)}
         />
       )}
+      {charging && <AdjustmentSheet gameBalance={gameBalance} onClosed={() => setCharging(false)} />}
     </>
   );
 }

@@ -7,14 +7,22 @@ import { useBalances } from '@/state/balances';
 import { PayerRow } from './PayerRow';
 
 export function PaidUpPayersScreen() {
-  const payers = payersIn(useBalances(), useNow()).filter(({ owed, unmarkedDue }) => owed + unmarkedDue === 0);
+  const payers = payersIn(useBalances(), useNow()).filter(
+    ({ owed, unmarkedDue }) => owed + unmarkedDue === 0,
+  );
   return (
     <Screen title="Paid-up payers" subtitle="All seasons">
       <List
         items={payers}
         keyOf={({ name }) => `payer ${name}`}
         renderRow={(payer) => <PayerRow payer={payer} />}
-        empty={<EmptyState icon="people-outline" title="Nobody is paid up" advice="Payers who owe you nothing appear here." />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title="Nobody is paid up"
+            advice="Payers who owe you nothing appear here."
+          />
+        }
       />
     </Screen>
   );

@@ -17,8 +17,13 @@ export function PayerRow({ payer }: { payer: Payer }) {
       title={payerLabel(name)}
       figure={owed > 0 ? money(owed) : undefined}
       details={[
-        owed > 0 && joinWithDots(pluralize(unpaid.length, 'game'), `${pluralize(daysWaiting(payer, today), 'day')} since the oldest`),
-        unmarkedDue > 0 && `${pluralize(unmarked.length, 'game')} not marked played, for ${money(unmarkedDue)}`,
+        owed > 0 &&
+          joinWithDots(
+            pluralize(unpaid.length, 'game'),
+            `${pluralize(daysWaiting(payer, today), 'day')} since the oldest`,
+          ),
+        unmarkedDue > 0 &&
+          `${pluralize(unmarked.length, 'game')} not marked played, for ${money(unmarkedDue)}`,
         owed + unmarkedDue === 0 && pluralize(games.length, 'game'),
       ]}
       onPress={() => navigation.navigate('Payer', { payer: name })}

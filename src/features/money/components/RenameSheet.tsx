@@ -17,7 +17,12 @@ import { currentBalances } from '@/state/balances';
 
 const MOST_SUGGESTED = 6;
 
-const schema = v.object({ name: v.pipe(lineInput, v.check((name) => nameKey(name) !== '', 'Enter a name.')) });
+const schema = v.object({
+  name: v.pipe(
+    lineInput,
+    v.check((name) => nameKey(name) !== '', 'Enter a name.'),
+  ),
+});
 
 function sharedStart(a: string, b: string) {
   const differsAt = [...a].findIndex((letter, index) => letter !== b[index]);
@@ -33,10 +38,17 @@ interface Props {
 export function RenameSheet({ name, onRenamed, onClosed }: Props) {
   const sheet = useSheet(onClosed);
   const form = useForm({ name }, schema);
-  const [others] = useState(() => payersIn(currentBalances(), 0).filter((payer) => payer.name !== '' && nameKey(payer.name) !== nameKey(name)));
+  const [others] = useState(() =>
+    payersIn(currentBalances(), 0).filter(
+      (payer) => payer.name !== '' && nameKey(payer.name) !== nameKey(name),
+    ),
+  );
   const typed = nameKey(form.values.name);
   const joined = others.find((payer) => nameKey(payer.name) === typed);
-  const alike = orderBy(others, (payer) => sharedStart(typed, nameKey(payer.name)), 'desc').slice(0, MOST_SUGGESTED);
+  const alike = orderBy(others, (payer) => sharedStart(typed, nameKey(payer.name)), 'desc').slice(
+    0,
+    MOST_SUGGESTED,
+  );
   useEndsUndoOffer();
 
   function save() {
@@ -49,16 +61,36 @@ export function RenameSheet({ name, onRenamed, onClosed }: Props) {
   }
 
   return (
-    <Sheet control={sheet} title="Rename payer" subtitle="On all of its games" icon="create-outline" holdsDraft={form.changed} footer={<Button label="Save" onPress={save} />}>
-      <TextField label="Name" hint="Give it another payer’s name to merge the two." {...form.textField('name')} />
+    <Sheet
+      control={sheet}
+      title="Rename payer"
+      subtitle="On all of its games"
+      icon="create-outline"
+      holdsDraft={form.changed}
+      footer={<Button label="Save" onPress={save} />}
+    >
+      <TextField
+        label="Name"
+        hint="Give it another payer’s name to merge the two."
+        {...form.textField('name')}
+      />
       {alike.length > 0 && (
         <ChipRow scrolls>
           {alike.map((payer) => (
-            <Chip key={payer.name} label={payer.name} chosen={payer === joined} onPress={() => form.update({ name: payer.name })} />
+            <Chip
+              key={payer.name}
+              label={payer.name}
+              chosen={payer === joined}
+              onPress={() => form.update({ name: payer.name })}
+            />
           ))}
         </ChipRow>
       )}
-      {joined && <Notice message={`This merges it with ${joined.name}, which has ${pluralize(joined.games.length, 'game')}.`} />}
+      {joined && (
+        <Notice
+          message={`This merges it with ${joined.name}, which has ${pluralize(joined.games.length, 'game')}.`}
+        />
+      )}
     </Sheet>
   );
 }

@@ -23,7 +23,10 @@ export function WriteOffSheet({ payer, onClosed }: { payer: Payer; onClosed: () 
   const [chosen, setChosen] = useState(() => unpaid.filter(({ game }) => !isAhead(game.status)));
   useEndsUndoOffer();
 
-  const link = chosen.length > 0 ? { label: 'Untick all', onPress: () => setChosen([]) } : { label: 'Tick all', onPress: () => setChosen(unpaid) };
+  const link =
+    chosen.length > 0
+      ? { label: 'Untick all', onPress: () => setChosen([]) }
+      : { label: 'Tick all', onPress: () => setChosen(unpaid) };
 
   return (
     <Sheet
@@ -36,7 +39,11 @@ export function WriteOffSheet({ payer, onClosed }: { payer: Payer; onClosed: () 
       footer={
         <>
           <Total name={pluralize(chosen.length, 'game')} cents={totalOutstanding(chosen)} tone="yellow" />
-          <Button label="Write off" disabled={chosen.length === 0} onPress={() => sheet.close(() => writeOff(chosen))} />
+          <Button
+            label="Write off"
+            disabled={chosen.length === 0}
+            onPress={() => sheet.close(() => writeOff(chosen))}
+          />
         </>
       }
     >
@@ -47,7 +54,13 @@ export function WriteOffSheet({ payer, onClosed }: { payer: Payer; onClosed: () 
         renderRow={(held) => (
           <Checkbox
             label={gameTitle(held.game)}
-            details={[joinWithDots(formatDay(held.startMs), formatTime(held.startMs), `${money(held.outstanding)} owed`)]}
+            details={[
+              joinWithDots(
+                formatDay(held.startMs),
+                formatTime(held.startMs),
+                `${money(held.outstanding)} owed`,
+              ),
+            ]}
             value={chosen.includes(held)}
             onChange={() => setChosen(toggled(chosen, held))}
           />

@@ -25,7 +25,12 @@ const schema = v.object({ kind: v.picklist(ADJUSTMENT_KINDS), amount: amountSche
 
 function usualAmounts(kind: Adjustment['kind'], { game, balance }: GameBalance): [string, number][] {
   if (kind === 'write_off') return [['All that is unpaid', balance]];
-  return kind === 'cancellation_fee' ? [['Half', Math.round(game.fee / 2)], ['Full', game.fee]] : [];
+  return kind === 'cancellation_fee'
+    ? [
+        ['Half', Math.round(game.fee / 2)],
+        ['Full', game.fee],
+      ]
+    : [];
 }
 
 interface Props {
@@ -41,7 +46,8 @@ export function AdjustmentSheet({ gameBalance, adjustment, onClosed }: Props) {
   const { game, payments } = gameBalance;
   const kinds = kindsFor(game);
   const [saved] = useState<Adjustment>(
-    () => adjustment ?? { id: newId(), gameId: game.id, kind: kinds[0], amount: 0, note: '', paymentId: null },
+    () =>
+      adjustment ?? { id: newId(), gameId: game.id, kind: kinds[0], amount: 0, note: '', paymentId: null },
   );
   const form = useForm({ kind: saved.kind, amount: amountDraft(saved.amount), note: saved.note }, schema);
   const { kind } = form.values;
@@ -72,19 +78,36 @@ export function AdjustmentSheet({ gameBalance, adjustment, onClosed }: Props) {
         </>
       }
     >
-      <ChipField label="Kind" options={[...new Set([...kinds, saved.kind])]} nameOf={(option) => ADJUSTMENT_NAMES[option]} {...form.field('kind')} />
+      <ChipField
+        label="Kind"
+        options={[...new Set([...kinds, saved.kind])]}
+        nameOf={(option) => ADJUSTMENT_NAMES[option]}
+        {...form.field('kind')}
+      />
       <TextField kind="number" label="Amount" {...form.textField('amount')} />
       {usual.length > 0 && (
         <ChipRow>
           {usual.map(([name, cents]) => (
-            <Chip key={name} label={`${name}, ${money(cents)}`} chosen={cents === amount} onPress={() => form.update({ amount: amountDraft(cents) })} />
+            <Chip
+              key={name}
+              label={`${name}, ${money(cents)}`}
+              chosen={cents === amount}
+              onPress={() => form.update({ amount: amountDraft(cents) })}
+            />
           ))}
         </ChipRow>
       )}
       <TextField kind="sentence" label="Note" {...form.textField('note')} />
-      {saved.paymentId !== null && <Notice message="This came with a payment, and changes or goes when that payment does." />}
+      {saved.paymentId !== null && (
+        <Notice message="This came with a payment, and changes or goes when that payment does." />
+      )}
       {adjustment && (
-        <Button kind="destructive" icon="trash-outline" label="Delete adjustment" onPress={() => sheet.close(() => deleteEntry('adjustments', saved.id))} />
+        <Button
+          kind="destructive"
+          icon="trash-outline"
+          label="Delete adjustment"
+          onPress={() => sheet.close(() => deleteEntry('adjustments', saved.id))}
+        />
       )}
     </Sheet>
   );

@@ -1,30 +1,32 @@
 import type { ReactNode } from 'react';
-import type { PaymentDetails } from '@/domain/changes/payments';
+import type { PaymentDetails } from '@/domain/receipts';
 import { PAY_METHODS } from '@/domain/records';
 import { METHOD_NAMES } from '@/domain/wording';
+import { Notice } from '@/shared/components/feedback/Notice';
 import { ChipField } from '@/shared/components/forms/ChipField';
 import { DateTimeField } from '@/shared/components/forms/DateTimeField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { TextField } from '@/shared/components/forms/TextField';
 import type { Form } from '@/shared/components/forms/useForm';
+import { useToday } from '@/state/today';
 
 interface Props {
   form: Pick<Form<PaymentDetails>, 'field' | 'textField'>;
   /** The amount's field, which shares a line with the date. */
-  amount?: ReactNode;
+  amount: ReactNode;
 }
 
 export function DetailsFields({ form, amount }: Props) {
-  const date = <DateTimeField mode="date" label="Date" {...form.field('paidOn')} />;
+  const paidOn = form.field('paidOn');
+  const today = useToday();
   return (
     <>
-      {amount ? (
-        <FieldPair>
-          {amount}
-          {date}
-        </FieldPair>
-      ) : (
-        date
+      <FieldPair>
+        {amount}
+        <DateTimeField mode="date" label="Date" {...paidOn} />
+      </FieldPair>
+      {paidOn.value > today && (
+        <Notice kind="warning" message="This date is after today. You can still save it." />
       )}
       <ChipField
         label="Method"

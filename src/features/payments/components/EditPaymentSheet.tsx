@@ -1,6 +1,6 @@
-import { totalAmount } from '@/domain/sums';
-import { sharesOf } from '@/domain/receipts';
+import { useNavigation } from '@react-navigation/native';
 import type { Payment } from '@/domain/records';
+import { totalAmount } from '@/domain/sums';
 import { pluralize } from '@/domain/wording';
 import { Notice } from '@/shared/components/feedback/Notice';
 import { Button } from '@/shared/components/ui/Button';
@@ -8,26 +8,35 @@ import { useMoney } from '@/shared/hooks/useMoney';
 import { useGameBalance } from '@/state/balances';
 import { deleteReceipt, deletePayment } from '@/state/actions/payments';
 import { useRecords } from '@/state/recordsStore';
-import { receiptNoun } from '../utils/paymentDraft';
+import { receiptNoun } from '../utils/receiptNoun';
 import { PaymentSheet } from './PaymentSheet';
 
 export function EditPaymentSheet({ payment, onClosed }: { payment: Payment; onClosed: () => void }) {
+  const navigation = useNavigation();
   const money = useMoney();
   const gameBalance = useGameBalance(payment.gameId);
   const payments = useRecords((records) => records.payments);
   const { id, batchId } = payment;
-  const shares = batchId === null ? [] : sharesOf(payments, batchId);
+  const shares = batchId === null ? [] : payments.filter((share) => share.batchId === batchId);
   const noun = receiptNoun(payment);
   if (!gameBalance) return null;
 
   return (
-    <PaymentSheet title="Edit payment" gameBalance={gameBalance} payment={payment} onClosed={onClosed}>
+    <PaymentSheet gameBalance={gameBalance} payment={payment} onClosed={onClosed}>
       {(sheet) => (
         <>
-          {shares.length > 1 && (
-            <Notice
-              message={`Part of a ${money(totalAmount(shares))} ${noun} for ${pluralize(shares.length, 'game')}. The date, method and note apply to all of it.`}
-            />
+          {batchId !== null && shares.length > 1 && (
+            <>
+              <Notice
+                message={`Part of a ${money(totalAmount(shares))} ${noun} for ${pluralize(shares.length, 'game')}. The date, method and note apply to all of it.`}
+              />
+              <Button
+                kind="quiet"
+                icon="create-outline"
+                label={`Edit whole ${noun}`}
+                onPress={() => sheet.close(() => navigation.navigate('RecordPayment', { batchId }))}
+              />
+            </>
           )}
           <Button
             kind="destructive"

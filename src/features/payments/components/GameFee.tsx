@@ -44,7 +44,9 @@ export function GameFee({ gameBalance }: { gameBalance: GameBalance }) {
           <Fact name="Due in all" value={money(due)} />
         </Card>
       )}
-      {editing && <AdjustmentSheet {...editing} gameBalance={gameBalance} onClosed={() => setEditing(undefined)} />}
+      {editing && (
+        <AdjustmentSheet {...editing} gameBalance={gameBalance} onClosed={() => setEditing(undefined)} />
+      )}
     </View>
   );
 }

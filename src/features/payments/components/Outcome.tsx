@@ -16,7 +16,8 @@ export function Outcome({ form, plan }: Pick<ReceiptForm, 'form' | 'plan'>) {
   const money = useMoney();
   const { amount, owed, difference, balance, over, lines } = plan;
   const warning = over > 0 ? `This overpays by ${money(over)}. You can still save it.` : undefined;
-  const gap = difference && `${money(Math.abs(amount - owed))} ${amount < owed ? 'less' : 'more'} than the balance`;
+  const gap =
+    difference && `${money(Math.abs(amount - owed))} ${amount < owed ? 'less' : 'more'} than the balance`;
   useAnnouncement(warning);
   return (
     <View className="gap-2">
@@ -29,7 +30,12 @@ export function Outcome({ form, plan }: Pick<ReceiptForm, 'form' | 'plan'>) {
         <View role="group" aria-label="The difference is">
           <ChipRow>
             {CHOICES[difference].map((choice) => (
-              <Chip key={choice} label={CHOICE_NAMES[choice]} chosen={form.values[difference] === choice} onPress={() => form.update({ [difference]: choice })} />
+              <Chip
+                key={choice}
+                label={CHOICE_NAMES[choice]}
+                chosen={form.values[difference] === choice}
+                onPress={() => form.update({ [difference]: choice })}
+              />
             ))}
           </ChipRow>
         </View>

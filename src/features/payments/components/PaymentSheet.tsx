@@ -1,75 +1,61 @@
-import type { ReactNode } from 'react';
-import { settle, type GameBalance } from '@/domain/balances';
-import { totalAmount } from '@/domain/sums';
-import { readOrNull } from '@/domain/inputs';
-import { amountDraft } from '@/domain/numberText';
+import { useState, type ReactNode } from 'react';
+import type { GameBalance } from '@/domain/balances';
 import type { Payment } from '@/domain/records';
 import { gameTitle } from '@/domain/wording';
+import { useFreeLimitGate } from '@/features/subscription';
 import { useEndsUndoOffer } from '@/shared/components/feedback/toastStore';
 import { TextField } from '@/shared/components/forms/TextField';
-import { useForm } from '@/shared/components/forms/useForm';
 import { Sheet } from '@/shared/components/layout/Sheet';
 import { useSheet, type SheetControl } from '@/shared/components/layout/useSheet';
 import { Button } from '@/shared/components/ui/Button';
-import { savePayment } from '@/state/actions/payments';
-import { amountSchema, detailsOf, paymentSchema } from '../utils/paymentDraft';
+import { useReceiptForm } from '../hooks/useReceiptForm';
+import type { ReceiptDraft } from '../utils/receiptDraft';
+import { correctionOfPayment, paymentForGame } from '../utils/receiptSources';
 import { DetailsFields } from './DetailsFields';
-import { Remaining } from './Remaining';
+import { Outcome } from './Outcome';
 
 interface Props {
-  title: string;
   gameBalance: GameBalance;
-  /** What the sheet opens with: a saved payment or a new one. */
-  payment: Payment;
-  onSave?: (payment: Payment, sheet: SheetControl) => void;
+  /** The saved payment to edit. */
+  payment?: Payment;
+  completes?: boolean;
+  /** The sheet closes for the Paywall, and its owner opens it again with the draft. */
+  onPaywallDismissed?: (draft: ReceiptDraft) => void;
+  resumed?: ReceiptDraft;
   onClosed: () => void;
   children?: (sheet: SheetControl) => ReactNode;
 }
 
-function saveAndClose(payment: Payment, sheet: SheetControl) {
-  savePayment(payment);
-  sheet.close();
-}
-
-export function PaymentSheet({
-  title,
-  gameBalance,
-  payment,
-  onSave = saveAndClose,
-  onClosed,
-  children,
-}: Props) {
-  const sheet = useSheet(onClosed);
+export function PaymentSheet(props: Props) {
+  const { gameBalance, payment, completes = false, resumed, children } = props;
+  const sheet = useSheet(props.onClosed);
+  const gate = useFreeLimitGate();
+  const [source] = useState(() =>
+    payment ? correctionOfPayment(gameBalance, payment) : paymentForGame(gameBalance, completes),
+  );
+  const { form, plan, amountField, prepareSave } = useReceiptForm(source, resumed);
   useEndsUndoOffer();
-  const form = useForm({ amount: amountDraft(payment.amount), ...detailsOf(payment) }, paymentSchema);
-  const paidOtherwise = totalAmount(gameBalance.payments.filter(({ id }) => id !== payment.id));
-  const typed = readOrNull(amountSchema, form.values.amount) ?? 0;
 
   function save() {
-    const entered = form.validate();
-    if (entered) form.finish(() => onSave({ ...payment, ...entered }, sheet));
+    const change = prepareSave(sheet.close);
+    if (change) gate(change, { sheet, onDismissed: () => props.onPaywallDismissed?.(form.values) });
   }
-
-  const footer = (
-    <>
-      <Remaining {...settle(gameBalance.due, paidOtherwise + typed)} />
-      <Button label="Save payment" onPress={save} />
-    </>
-  );
 
   return (
     <Sheet
       control={sheet}
-      title={title}
+      title={payment ? 'Edit payment' : completes ? 'Complete and get paid' : 'New payment'}
       subtitle={gameTitle(gameBalance.game)}
       icon="cash-outline"
-      footer={footer}
-      holdsDraft={form.changed}
+      holdsDraft={form.changed || resumed !== undefined}
+      footer={
+        <>
+          <Outcome form={form} plan={plan} />
+          <Button label="Save payment" onPress={save} />
+        </>
+      }
     >
-      <DetailsFields
-        form={form}
-        amount={<TextField kind="number" label="Amount" {...form.textField('amount')} />}
-      />
+      <DetailsFields form={form} amount={<TextField kind="number" label="Amount" {...amountField} />} />
       {children?.(sheet)}
     </Sheet>
   );

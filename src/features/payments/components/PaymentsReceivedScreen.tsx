@@ -1,81 +1,84 @@
 import { useState } from 'react';
+import { payerLabel } from '@/domain/payers';
+import { paymentsOfYear, receiptsIn, totalsByMethod, totalsByPayer } from '@/domain/receipts';
 import { totalAmount } from '@/domain/sums';
-import { paidByMethod, receiptsFor, type Receipt } from '@/domain/receipts';
-import type { Payment } from '@/domain/records';
-import { inSeason } from '@/domain/totals';
-import { pluralize, joinWithDots, gameTitle, METHOD_NAMES } from '@/domain/wording';
+import { METHOD_NAMES } from '@/domain/wording';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Card } from '@/shared/components/ui/Card';
 import { Fact } from '@/shared/components/ui/Fact';
-import { Row } from '@/shared/components/ui/Row';
-import type { ScreenProps } from '@/shared/config/routes';
+import { PeriodStepper } from '@/shared/components/ui/PeriodStepper';
+import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { Text } from '@/shared/components/ui/Text';
+import { Total } from '@/shared/components/ui/Total';
 import { useMoney } from '@/shared/hooks/useMoney';
-import { formatDate, formatSeasonRange } from '@/shared/utils/formatDate';
 import { useBalances } from '@/state/balances';
-import { useRecords } from '@/state/recordsStore';
-import { receiptNoun } from '../utils/paymentDraft';
-import { EditPaymentSheet } from './EditPaymentSheet';
+import { useToday } from '@/state/today';
+import { useReceiptOpener } from '../hooks/useReceiptOpener';
+import { ReceiptRow } from './ReceiptRow';
 
-const GAMES_NAMED = 3;
-
-function ReceiptRow({ receipt, onPress }: { receipt: Receipt; onPress: () => void }) {
+function Breakdown({ title, totals }: { title: string; totals: { name: string; amount: number }[] }) {
   const money = useMoney();
-  const { lead, games, amount, wholeAmount } = receipt;
-  const named = games.slice(0, GAMES_NAMED).map(gameTitle).join(', ');
-  const more = games.length > GAMES_NAMED ? ` and ${games.length - GAMES_NAMED} more` : '';
   return (
-    <Row
-      tone="green"
-      title={joinWithDots(METHOD_NAMES[lead.method], games[0]?.payer)}
-      figure={money(amount)}
-      details={[
-        joinWithDots(formatDate(lead.paidOn), games.length > 1 && pluralize(games.length, 'game'), lead.note),
-        amount < wholeAmount && `${money(amount)} of a ${money(wholeAmount)} ${receiptNoun(lead)}`,
-        named + more,
-      ]}
-      onPress={onPress}
-    />
+    <Card>
+      <Text role="heading" aria-level={2} variant="capitals" tone="muted">
+        {title}
+      </Text>
+      {totals.map(({ name, amount }) => (
+        <Fact key={name} name={name} value={money(amount)} />
+      ))}
+    </Card>
   );
 }
 
-export function PaymentsReceivedScreen({ navigation, route }: ScreenProps<'PaymentsReceived'>) {
-  const season = Number(route.params.season);
-  const money = useMoney();
-  const balances = inSeason(useBalances(), season);
-  const payments = useRecords((records) => records.payments);
-  const [editing, setEditing] = useState<Payment>();
-  const methods = paidByMethod(balances);
+export function PaymentsReceivedScreen() {
+  const [year, setYear] = useState(parseInt(useToday(), 10));
+  const payments = paymentsOfYear(useBalances(), year);
+  const methods = totalsByMethod(payments).map(({ method, amount }) => ({
+    name: METHOD_NAMES[method],
+    amount,
+  }));
+  const payers = totalsByPayer(payments).map(({ name, amount }) => ({ name: payerLabel(name), amount }));
+  const { open, sheet } = useReceiptOpener();
 
-  const open = (lead: Payment) =>
-    lead.batchId === null
-      ? setEditing(lead)
-      : navigation.navigate('ReceiptDetail', { batchId: lead.batchId });
+  const header = (
+    <>
+      <PeriodStepper
+        period="year"
+        title={String(year)}
+        caption="By the date paid"
+        onStep={(by) => setYear(year + by)}
+      />
+      <Card>
+        <Total name="Received" cents={totalAmount(methods)} tone="green" testID="received-total" />
+      </Card>
+      {payments.length > 0 && (
+        <>
+          <Breakdown title="By payer" totals={payers} />
+          <Breakdown title="By method" totals={methods} />
+          <SectionHeading title="Payments" note="Newest first" />
+        </>
+      )}
+    </>
+  );
 
   return (
-    <Screen title="Payments received" subtitle={`For games of ${formatSeasonRange(season)}`}>
+    <Screen title="Payments received">
       <List
-        items={receiptsFor(balances, payments)}
+        items={receiptsIn(payments)}
         keyOf={({ lead }) => lead.id}
-        renderRow={(receipt) => <ReceiptRow receipt={receipt} onPress={() => open(receipt.lead)} />}
-        header={
-          <Card>
-            {methods.map(({ method, amount }) => (
-              <Fact key={method} name={METHOD_NAMES[method]} value={money(amount)} />
-            ))}
-            <Fact name="Paid in all" value={money(totalAmount(methods))} tone="green" />
-          </Card>
-        }
+        renderRow={(receipt) => <ReceiptRow receipt={receipt} onOpen={open} />}
+        header={header}
         empty={
           <EmptyState
             icon="cash-outline"
-            title="No payments this season"
-            advice="Add one from a game, or from a payer in Money."
+            title={`No payments in ${year}`}
+            advice="Step to another year, or add one from a game or from a payer in Money."
           />
         }
       />
-      {editing && <EditPaymentSheet payment={editing} onClosed={() => setEditing(undefined)} />}
+      {sheet}
     </Screen>
   );
 }

@@ -1,112 +1,94 @@
-import { useState } from 'react';
-import { totalAmount } from '@/domain/sums';
+import { useEffect, useState } from 'react';
 import { byId } from '@/domain/changes/lists';
-import type { PaymentDetails } from '@/domain/changes/payments';
-import { sharesOf } from '@/domain/receipts';
-import type { Payment } from '@/domain/records';
-import { pluralize, gameTitle, METHOD_NAMES } from '@/domain/wording';
-import { useForm } from '@/shared/components/forms/useForm';
+import { receiptRecordsOf } from '@/domain/receipts';
+import { ADJUSTMENT_KINDS, type Payment } from '@/domain/records';
+import { totalAmount } from '@/domain/sums';
+import { ADJUSTMENT_NAMES, gameTitle, joinWithDots, METHOD_NAMES, pluralize } from '@/domain/wording';
 import { List } from '@/shared/components/layout/List';
 import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
-import { Sheet } from '@/shared/components/layout/Sheet';
-import { useSheet } from '@/shared/components/layout/useSheet';
 import { Button } from '@/shared/components/ui/Button';
 import { Card } from '@/shared/components/ui/Card';
 import { Fact } from '@/shared/components/ui/Fact';
 import { Row } from '@/shared/components/ui/Row';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
+import { Total } from '@/shared/components/ui/Total';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
-import { formatDate, formatDay } from '@/shared/utils/formatDate';
-import { deleteReceipt, saveReceiptDetails } from '@/state/actions/payments';
+import { formatDate, formatDay, formatTime } from '@/shared/utils/formatDate';
+import { deleteReceipt } from '@/state/actions/payments';
 import { useRecords } from '@/state/recordsStore';
-import { detailsOf, detailsSchema, receiptNoun } from '../utils/paymentDraft';
-import { DetailsFields } from './DetailsFields';
+import { receiptNoun } from '../utils/receiptNoun';
 import { EditPaymentSheet } from './EditPaymentSheet';
-
-function DetailsSheet({
-  batchId,
-  details,
-  onClosed,
-}: {
-  batchId: string;
-  details: PaymentDetails;
-  onClosed: () => void;
-}) {
-  const sheet = useSheet(onClosed);
-  const form = useForm(detailsOf(details), detailsSchema);
-
-  function save() {
-    const entered = form.validate();
-    if (!entered) return;
-    form.finish(() => saveReceiptDetails(batchId, entered));
-    sheet.close();
-  }
-
-  return (
-    <Sheet
-      control={sheet}
-      title={`Edit ${receiptNoun(details)}`}
-      icon="cash-outline"
-      holdsDraft={form.changed}
-      footer={<Button label="Save payment" onPress={save} />}
-    >
-      <DetailsFields form={form} />
-    </Sheet>
-  );
-}
 
 export function ReceiptDetailScreen({ navigation, route }: ScreenProps<'ReceiptDetail'>) {
   const { batchId } = route.params;
   const money = useMoney();
-  const { games, payments } = useRecords();
-  const [editing, setEditing] = useState<Payment | 'details'>();
-  const shares = sharesOf(payments, batchId);
-  const [lead] = shares;
-  if (!lead) return <GoneScreen what="payment" />;
+  const records = useRecords();
+  const [editing, setEditing] = useState<Payment>();
+  const { payments, adjustments } = receiptRecordsOf(records, batchId);
+  const [lead] = payments;
+  const [wasThere] = useState(lead !== undefined);
 
-  const stopEditing = () => setEditing(undefined);
-  const remove = () => {
-    navigation.goBack();
-    deleteReceipt(batchId);
-  };
+  // However its last share goes, there is nothing left to show.
+  const deleted = wasThere && !lead;
+  useEffect(() => {
+    if (deleted) navigation.goBack();
+  }, [deleted, navigation]);
+  if (!lead) return deleted ? null : <GoneScreen what="payment" />;
+
+  const header = (
+    <>
+      <Card>
+        <Total name="Amount" cents={totalAmount(payments)} tone="green" />
+        <Fact name="Date" value={formatDate(lead.paidOn)} />
+        <Fact name="Note" value={lead.note} />
+        {ADJUSTMENT_KINDS.map((kind) => {
+          const cents = totalAmount(adjustments.filter((adjustment) => adjustment.kind === kind));
+          return cents > 0 && <Fact key={kind} name={ADJUSTMENT_NAMES[kind]} value={money(cents)} />;
+        })}
+      </Card>
+      <SectionHeading title={pluralize(payments.length, 'game')} note="Tap one to change its share" />
+    </>
+  );
   const footer = (
     <>
-      <Button grow kind="destructive" label={`Delete ${receiptNoun(lead)}`} onPress={remove} />
-      <Button grow kind="quiet" label="Edit" onPress={() => setEditing('details')} />
+      <Button
+        grow
+        kind="destructive"
+        label={`Delete ${receiptNoun(lead)}`}
+        onPress={() => deleteReceipt(batchId)}
+      />
+      <Button
+        grow
+        kind="quiet"
+        label="Edit"
+        onPress={() => navigation.navigate('RecordPayment', { batchId })}
+      />
     </>
   );
 
-  return (
-    <Screen title={METHOD_NAMES[lead.method]} subtitle={byId(games, lead.gameId)?.payer} footer={footer}>
-      <List
-        items={shares}
-        keyOf={({ id }) => id}
-        header={
-          <>
-            <Card>
-              <Fact name="Amount" value={money(totalAmount(shares))} tone="green" />
-              <Fact name="Date" value={formatDate(lead.paidOn)} />
-              <Fact name="Note" value={lead.note} />
-            </Card>
-            <SectionHeading title={pluralize(shares.length, 'game')} note="Tap one to change its share" />
-          </>
-        }
-        renderRow={(share) => {
-          const game = byId(games, share.gameId);
-          return (
-            <Row
-              testID="game-row"
-              title={game ? gameTitle(game) : ''}
-              details={[game && formatDay(new Date(game.startAt))]}
-              figure={money(share.amount)}
-              onPress={() => setEditing(share)}
-            />
-          );
-        }}
+  function renderShare(share: Payment) {
+    const game = byId(records.games, share.gameId);
+    const startMs = Date.parse(game?.startAt ?? '');
+    return (
+      <Row
+        testID="game-row"
+        title={game ? gameTitle(game) : ''}
+        details={[game && joinWithDots(formatDay(startMs), formatTime(startMs))]}
+        figure={money(share.amount)}
+        onPress={() => setEditing(share)}
       />
-      {editing === 'details' && <DetailsSheet batchId={batchId} details={lead} onClosed={stopEditing} />}
-      {typeof editing === 'object' && <EditPaymentSheet payment={editing} onClosed={stopEditing} />}
+    );
+  }
+
+  return (
+    <Screen
+      title={METHOD_NAMES[lead.method]}
+      subtitle={byId(records.games, lead.gameId)?.payer}
+      footer={footer}
+    >
+      <List items={payments} keyOf={({ id }) => id} header={header} renderRow={renderShare} />
+      {editing && <EditPaymentSheet payment={editing} onClosed={() => setEditing(undefined)} />}
     </Screen>
   );
 }

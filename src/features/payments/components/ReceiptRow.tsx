@@ -17,7 +17,10 @@ export function ReceiptRow({ receipt, onOpen }: { receipt: Receipt; onOpen: (rec
       tone="green"
       title={joinWithDots(METHOD_NAMES[lead.method], games[0]?.payer)}
       figure={money(amount)}
-      details={[joinWithDots(formatDate(lead.paidOn), games.length > 1 && pluralize(games.length, 'game'), lead.note), named + more]}
+      details={[
+        joinWithDots(formatDate(lead.paidOn), games.length > 1 && pluralize(games.length, 'game'), lead.note),
+        named + more,
+      ]}
       onPress={() => onOpen(receipt)}
     />
   );

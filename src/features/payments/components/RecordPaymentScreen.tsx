@@ -1,90 +1,80 @@
+import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
-import { payerLabel, unpaidGamesOf } from '@/domain/payers';
+import { gamesOfPayers, payerLabel } from '@/domain/payers';
+import { totalAmount } from '@/domain/sums';
+import { nameKey, pluralize } from '@/domain/wording';
+import { useFreeLimitGate } from '@/features/subscription';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { Notice } from '@/shared/components/feedback/Notice';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
 import { TextField } from '@/shared/components/forms/TextField';
-import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
-import { useForm } from '@/shared/components/forms/useForm';
 import { List } from '@/shared/components/layout/List';
+import { GoneScreen } from '@/shared/components/layout/Screen';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
-import type { ScreenProps } from '@/shared/config/routes';
+import type { Routes, ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
-import { newId } from '@/shared/services/ids';
 import type { MoneyFormat } from '@/shared/utils/moneyFormat';
-import { toggled } from '@/shared/utils/toggled';
-import { useBalances } from '@/state/balances';
-import { saveReceipt } from '@/state/actions/payments';
-import {
-  receiptSchema,
-  coveringAmount,
-  planReceipt,
-  type ReceiptPlan,
-  type Choices,
-} from '../utils/receiptDraft';
-import { usualDetails } from '../utils/paymentDraft';
+import { currentBalances } from '@/state/balances';
+import { useReceiptForm } from '../hooks/useReceiptForm';
+import type { ReceiptSource } from '../utils/receiptDraft';
+import { receiptNoun } from '../utils/receiptNoun';
+import type { ReceiptPlan } from '../utils/receiptPlan';
+import { correctionOfReceipt, receiptForGames } from '../utils/receiptSources';
 import { DetailsFields } from './DetailsFields';
-import { Remaining } from './Remaining';
+import { Outcome } from './Outcome';
 import { ShareRow } from './ShareRow';
 
-const ALL_TICKED: Choices = { unticked: [], typedShares: {} };
-
-function problemWith({ amount, shares, unplaced, lines }: ReceiptPlan, money: MoneyFormat) {
-  if (shares.length === 0) return 'Tick at least one game.';
-  if (lines.some(({ error }) => error)) return 'One of the shares is not an amount.';
-  if (amount === 0 || unplaced === 0) return undefined;
-  return `The shares add up to ${money(amount - unplaced)}, not ${money(amount)}. Change a share or the amount.`;
+function sourceFor({ payer = '', gameIds, batchId }: Routes['RecordPayment'] = {}) {
+  if (batchId !== undefined) return correctionOfReceipt(batchId);
+  if (gameIds === undefined) return receiptForGames(gamesOfPayers(currentBalances(), [payer]), false);
+  const chosen = new Set(gameIds.split(','));
+  return receiptForGames(
+    currentBalances().filter(({ game }) => chosen.has(game.id)),
+    true,
+  );
 }
 
-export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
-  const { payer = '' } = route.params;
-  const money = useMoney();
-  const unpaid = unpaidGamesOf(useBalances(), payer);
-  const [opening] = useState(() => ({
-    amount: coveringAmount(unpaid, ALL_TICKED),
-    ...usualDetails(),
-    amountTyped: false,
-    ...ALL_TICKED,
-  }));
-  const form = useForm(opening, receiptSchema);
-  const leaveAfter = useFinishAndLeave(form);
-  const { amount, amountTyped, unticked, typedShares } = form.values;
-  const plan = planReceipt(unpaid, amount, { unticked, typedShares });
-  const problem = problemWith(plan, money);
+function payersOf({ offers }: ReceiptSource) {
+  const [first, ...others] = uniqBy(
+    offers.map(({ gameBalance }) => gameBalance.game.payer).reverse(),
+    (name) => nameKey(name),
+  );
+  return others.length > 0
+    ? pluralize(others.length + 1, 'payer')
+    : first === undefined
+      ? undefined
+      : payerLabel(first);
+}
 
-  function choose(gameId: string, typed: string | undefined, nowUnticked = unticked) {
-    const choices = { unticked: nowUnticked, typedShares: { ...typedShares, [gameId]: typed } };
-    form.update({ ...choices, amount: amountTyped ? amount : coveringAmount(unpaid, choices) });
-  }
+function problemWith({ amount, receipt, ticked, lines }: ReceiptPlan, money: MoneyFormat) {
+  if (ticked.length === 0) return 'Tick at least one game.';
+  if (lines.some(({ error }) => error)) return 'One of the shares is not an amount.';
+  const shared = totalAmount(receipt.payments);
+  if (amount === 0 || shared === amount) return undefined;
+  return `The shares add up to ${money(shared)}, not ${money(amount)}. Change a share or the amount.`;
+}
+
+function ReceiptEditor({ source, onSaved }: { source: ReceiptSource; onSaved: () => void }) {
+  const money = useMoney();
+  const gate = useFreeLimitGate();
+  const { form, plan, amountField, toggle, typeShare, prepareSave } = useReceiptForm(source);
+  const problem = problemWith(plan, money);
+  const completed = plan.lines.filter(({ completes }) => completes).length;
 
   function save() {
-    const details = form.validate();
-    if (details && !problem) leaveAfter(() => saveReceipt(newId(), plan.shares, details));
+    const change = prepareSave(onSaved);
+    if (change && !problem) gate(change);
   }
-
-  const amountField = (
-    <TextField
-      kind="number"
-      label="Amount"
-      {...form.textField('amount')}
-      error={plan.amountError ?? form.errorAt('amount')}
-      onChange={(text) => form.update({ amount: text, amountTyped: true })}
-    />
-  );
 
   return (
     <FormScreen
-      title="One payment, many games"
-      subtitle={payerLabel(payer)}
+      title={
+        source.before.payments.length > 0 ? `Edit ${receiptNoun(source.opening)}` : 'One payment, many games'
+      }
+      subtitle={payersOf(source)}
       form={form}
       saveLabel="Save payment"
-      summary={
-        problem ? (
-          <Notice kind="error" message={problem} />
-        ) : (
-          <Remaining balance={plan.balance} over={plan.over} />
-        )
-      }
+      summary={problem ? <Notice kind="error" message={problem} /> : <Outcome form={form} plan={plan} />}
       onSave={save}
     >
       <List
@@ -92,22 +82,34 @@ export function RecordPaymentScreen({ route }: ScreenProps<'RecordPayment'>) {
         keyOf={({ gameBalance }) => gameBalance.game.id}
         header={
           <>
-            <DetailsFields form={form} amount={amountField} />
+            <DetailsFields form={form} amount={<TextField kind="number" label="Amount" {...amountField} />} />
+            {completed > 0 && (
+              <Notice
+                message={`Saving also completes ${pluralize(completed, 'game')} that ${completed === 1 ? 'is' : 'are'} still scheduled.`}
+              />
+            )}
             <SectionHeading title="What each game gets" note="Oldest first" />
           </>
         }
-        empty={<EmptyLine text="This payer owes nothing." />}
+        empty={
+          <EmptyLine text="Nothing is due for these games. A game needs a fee before it can be paid here." />
+        }
         renderRow={(line) => {
           const { id } = line.gameBalance.game;
           return (
-            <ShareRow
-              line={line}
-              onToggle={() => choose(id, undefined, toggled(unticked, id))}
-              onTypeShare={(text) => choose(id, text)}
-            />
+            <ShareRow line={line} onToggle={() => toggle(id)} onTypeShare={(text) => typeShare(id, text)} />
           );
         }}
       />
     </FormScreen>
+  );
+}
+
+export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPayment'>) {
+  const [source] = useState(() => sourceFor(route.params));
+  return source ? (
+    <ReceiptEditor source={source} onSaved={navigation.goBack} />
+  ) : (
+    <GoneScreen what="payment" />
   );
 }

@@ -1,15 +1,30 @@
 import { useWindowDimensions, View } from 'react-native';
 import { centsText } from '@/domain/numberText';
-import { joinWithDots, gameTitle } from '@/domain/wording';
-import { TextField } from '@/shared/components/forms/TextField';
+import { ADJUSTMENT_NAMES, gameTitle, joinWithDots } from '@/domain/wording';
 import { Checkbox } from '@/shared/components/forms/Checkbox';
+import { TextField } from '@/shared/components/forms/TextField';
 import { Text } from '@/shared/components/ui/Text';
 import { useMoney } from '@/shared/hooks/useMoney';
-import { formatDay } from '@/shared/utils/formatDate';
-import type { ReceiptPlan } from '../utils/receiptDraft';
+import type { Tone } from '@/shared/styles/theme';
+import { formatDay, formatTime } from '@/shared/utils/formatDate';
+import type { MoneyFormat } from '@/shared/utils/moneyFormat';
+import type { ReceiptPlan } from '../utils/receiptPlan';
+
+type Line = ReceiptPlan['lines'][number];
+
+function outcomeOf({ after, ticked, unmarked, adjustment }: Line, money: MoneyFormat): [string, Tone] {
+  if (after.over > 0) return [`${money(after.over)} over`, 'cyan'];
+  if (!ticked && after.outstanding === 0 && after.balance > 0)
+    return [unmarked ? 'Left as it is' : 'Not played yet', 'muted'];
+  if (after.balance > 0) return [`${money(after.balance)} stays owed`, 'yellow'];
+  return [
+    adjustment ? `${ADJUSTMENT_NAMES[adjustment.kind]} ${money(adjustment.amount)}` : 'Paid in full',
+    'green',
+  ];
+}
 
 interface Props {
-  line: ReceiptPlan['lines'][number];
+  line: Line;
   onToggle: () => void;
   onTypeShare: (text: string) => void;
 }
@@ -17,10 +32,10 @@ interface Props {
 export function ShareRow({ line, onToggle, onTypeShare }: Props) {
   const money = useMoney();
   const { fontScale } = useWindowDimensions();
-  const { gameBalance, share, typed, error, balance, over } = line;
-  const title = gameTitle(gameBalance.game);
-  const outcome =
-    over > 0 ? `${money(over)} over` : balance > 0 ? `${money(balance)} stays owed` : 'Paid in full';
+  const { gameBalance, ticked, share, typed, error, unmarked, completes } = line;
+  const { game, startMs, balance } = gameBalance;
+  const title = gameTitle(game);
+  const [outcome, tone] = outcomeOf(line, money);
   return (
     <View
       testID="game-row"
@@ -29,15 +44,19 @@ export function ShareRow({ line, onToggle, onTypeShare }: Props) {
       <View className="grow" style={{ flexBasis: 136 * fontScale }}>
         <Checkbox
           label={title}
-          details={[joinWithDots(formatDay(gameBalance.startMs), `${money(gameBalance.balance)} owed`)]}
-          value={share !== undefined}
+          details={[
+            joinWithDots(formatDay(startMs), formatTime(startMs)),
+            `${money(balance)} due`,
+            unmarked && (completes ? 'Still scheduled: saving completes it' : 'Still scheduled'),
+          ]}
+          value={ticked}
           onChange={onToggle}
         />
-        <Text variant="label" tone={over > 0 ? 'cyan' : balance > 0 ? 'yellow' : 'green'} className="ml-9">
+        <Text variant="label" tone={tone} className="ml-9">
           {outcome}
         </Text>
       </View>
-      {share !== undefined && (
+      {ticked && (
         <View style={{ width: 112 * fontScale }}>
           <TextField
             unlabelled

@@ -24,9 +24,11 @@ export function useReceiptForm(source: ReceiptSource, resumed?: ReceiptDraft) {
     amountField: {
       ...form.textField('amount'),
       error: plan.amountError ?? form.errorAt('amount'),
-      onChange: (text: string) => form.update({ amount: text, follower: follower === 'amount' ? 'neither' : follower }),
+      onChange: (text: string) =>
+        form.update({ amount: text, follower: follower === 'amount' ? 'neither' : follower }),
     },
-    toggle: (gameId: string) => choose({ ticked: toggled(plan.ticked, gameId), typedShares: otherShares(gameId) }),
+    toggle: (gameId: string) =>
+      choose({ ticked: toggled(plan.ticked, gameId), typedShares: otherShares(gameId) }),
     typeShare: (gameId: string, text: string) =>
       choose({ ticked: plan.ticked, typedShares: [...otherShares(gameId), [gameId, text]] }),
     /** The save, to be run through the free-limit gate; undefined while a field is wrong. */
@@ -35,7 +37,9 @@ export function useReceiptForm(source: ReceiptSource, resumed?: ReceiptDraft) {
       if (!entered) return undefined;
       const { paidOn, method, note } = entered;
       const payments = plan.receipt.payments.map((payment) => ({ ...payment, paidOn, method, note }));
-      const completes = plan.lines.filter((line) => line.completes).map(({ gameBalance }) => gameBalance.game);
+      const completes = plan.lines
+        .filter((line) => line.completes)
+        .map(({ gameBalance }) => gameBalance.game);
       return () =>
         form.finish(() => {
           saveReceipt({ receipt: { ...plan.receipt, payments }, before: source.before, completes });

@@ -10,7 +10,9 @@ export function useReceiptOpener() {
   const [editing, setEditing] = useState<Payment>();
   return {
     open: ({ lead }: Receipt) =>
-      lead.batchId === null ? setEditing(lead) : navigation.navigate('ReceiptDetail', { batchId: lead.batchId }),
+      lead.batchId === null
+        ? setEditing(lead)
+        : navigation.navigate('ReceiptDetail', { batchId: lead.batchId }),
     sheet: editing && <EditPaymentSheet payment={editing} onClosed={() => setEditing(undefined)} />,
   };
 }

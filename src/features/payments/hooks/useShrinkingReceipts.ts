@@ -29,7 +29,8 @@ export function useShrinkingReceipts(doomed: readonly Payment[]) {
     ({ lead, name, left }) =>
       `The ${name} of ${formatDate(lead.paidOn)}${lead.note && ` (${lead.note})`} becomes ${money(totalAmount(left))}.`,
   );
-  if (shrinking.length > named.length) sentences.push(`${pluralize(shrinking.length - named.length, 'other')} will shrink too.`);
+  if (shrinking.length > named.length)
+    sentences.push(`${pluralize(shrinking.length - named.length, 'other')} will shrink too.`);
 
   return {
     /** A paragraph to add to the message; empty when no check shrinks. */

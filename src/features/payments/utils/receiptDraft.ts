@@ -1,62 +1,55 @@
+// What a payment form holds, and the games that it is about.
 import * as v from 'valibot';
-import { settle, type GameBalance } from '@/domain/balances';
-import { sumOf } from '@/domain/sums';
-import { optionalAmountInput, readOrNull } from '@/domain/inputs';
-import { amountDraft } from '@/domain/numberText';
-import { amountToCover, splitPayment, type Claim } from '@/domain/splitPayment';
+import type { GameBalance } from '@/domain/balances';
+import { amountInput, dateInput, lineInput, optionalAmountInput, readOrNull } from '@/domain/inputs';
+import type { ReceiptRecords } from '@/domain/receipts';
+import { PAY_METHODS } from '@/domain/records';
+import { IF_OVER, IF_SHORT, type Claim } from '@/domain/splitPayment';
 import { device } from '@/shared/config/device';
-import { amountSchema, paymentSchema } from './paymentDraft';
 
-const shareSchema = optionalAmountInput(device.groupingMark);
-
-const problemIn = (typed = '') => v.safeParse(shareSchema, typed).issues?.[0].message;
+export const amountSchema = amountInput(device.groupingMark);
+export const shareSchema = optionalAmountInput(device.groupingMark);
 
 export const receiptSchema = v.object({
-  ...paymentSchema.entries,
-  /** Until the user types an amount, it follows the ticked games. */
-  amountTyped: v.boolean(),
-  unticked: v.array(v.string()),
-  typedShares: v.record(v.string(), v.optional(v.string())),
+  amount: amountSchema,
+  paidOn: dateInput,
+  method: v.picklist(PAY_METHODS),
+  note: lineInput,
+  ifShort: v.picklist(IF_SHORT),
+  ifOver: v.picklist(IF_OVER),
+  ticked: v.array(v.string()),
+  /** Game ids and their texts. Pairs, since an id can be any text, `constructor` included. */
+  typedShares: v.array(v.tuple([v.string(), v.string()])),
+  /** A new amount follows the ticks, and a corrected one draws games in, until the user sets the other. */
+  follower: v.picklist(['amount', 'ticks', 'neither']),
 });
 
-export type Choices = Pick<v.InferInput<typeof receiptSchema>, 'unticked' | 'typedShares'>;
+export type ReceiptDraft = v.InferInput<typeof receiptSchema>;
 
-function claimsOf(unpaid: GameBalance[], { unticked, typedShares }: Choices): Claim[] {
-  return unpaid
-    .filter(({ game }) => !unticked.includes(game.id))
-    .map(({ game, balance }) => {
-      const typed = typedShares[game.id];
-      return {
-        gameId: game.id,
-        balance,
-        fixed: typed === undefined ? undefined : (readOrNull(shareSchema, typed) ?? 0),
-      };
+export interface Offer {
+  /** As the game would stand without this receipt. */
+  gameBalance: GameBalance;
+  /** It has been played, so money from its payer is likely meant for it. */
+  expected: boolean;
+  /** Paying it marks it completed. */
+  completes: boolean;
+}
+
+export interface ReceiptSource {
+  offers: Offer[];
+  opening: ReceiptDraft;
+  batchId: string | null;
+  idStem: string;
+  before: ReceiptRecords;
+}
+
+export function claimsOf(offers: Offer[], draft: Pick<ReceiptDraft, 'ticked' | 'typedShares'>): Claim[] {
+  const ticked = new Set(draft.ticked);
+  const typedShares = new Map(draft.typedShares);
+  return offers
+    .filter(({ gameBalance }) => ticked.has(gameBalance.game.id))
+    .map(({ gameBalance }) => {
+      const typed = typedShares.get(gameBalance.game.id);
+      return { gameBalance, fixed: typed === undefined ? undefined : (readOrNull(shareSchema, typed) ?? 0) };
     });
 }
-
-export const coveringAmount = (unpaid: GameBalance[], choices: Choices) =>
-  amountDraft(amountToCover(claimsOf(unpaid, choices)));
-
-/** What each game gets from the draft as it stands, and what the payer then still owes. */
-export function planReceipt(unpaid: GameBalance[], amountText: string, choices: Choices) {
-  const amount = readOrNull(amountSchema, amountText) ?? 0;
-  const { shares, unplaced } = splitPayment(amount, claimsOf(unpaid, choices));
-  const shareByGame = new Map(shares.map((share) => [share.gameId, share.amount]));
-  const lines = unpaid.map((gameBalance) => {
-    const share = shareByGame.get(gameBalance.game.id);
-    const typed = choices.typedShares[gameBalance.game.id];
-    const error = problemIn(typed);
-    return { gameBalance, share, typed, error, ...settle(gameBalance.balance, share ?? 0) };
-  });
-  return {
-    amount,
-    amountError: problemIn(amountText),
-    shares,
-    unplaced,
-    lines,
-    balance: sumOf(lines, (line) => line.balance),
-    over: sumOf(lines, (line) => line.over),
-  };
-}
-
-export type ReceiptPlan = ReturnType<typeof planReceipt>;

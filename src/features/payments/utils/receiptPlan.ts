@@ -38,7 +38,9 @@ export function planReceipt(source: ReceiptSource, draft: ReceiptDraft) {
   const ticked = keepsSplit ? draft.ticked : tickedFor(amount, source, draft);
   const claims = claimsOf(offers, { ...draft, ticked });
   const { paidOn, method, note } = draft;
-  const receipt = keepsSplit ? before : recordsFor(splitPayment(amount, claims, draft), { paidOn, method, note }, source);
+  const receipt = keepsSplit
+    ? before
+    : recordsFor(splitPayment(amount, claims, draft), { paidOn, method, note }, source);
 
   const [payments, adjustments] = [byGame(receipt.payments), byGame(receipt.adjustments)];
   const [tickedIds, typedShares] = [new Set(ticked), new Map(draft.typedShares)];

@@ -24,7 +24,9 @@ function offerOf(gameBalance: GameBalance): Offer {
 function lastMethodFor(games: GameBalance[]): PayMethod | undefined {
   const payers = games.map(({ game }) => game.payer).filter((payer) => payer.trim() !== '');
   let last: Payment | undefined;
-  for (const { payment } of paymentsFor(payers.length > 0 ? gamesOfPayers(currentBalances(), payers) : games)) {
+  for (const { payment } of paymentsFor(
+    payers.length > 0 ? gamesOfPayers(currentBalances(), payers) : games,
+  )) {
     if (!last || payment.paidOn >= last.paidOn) last = payment;
   }
   return last?.method;
@@ -50,7 +52,7 @@ function newReceipt(offers: Offer[], ticked: Offer[], method: PayMethod): Omit<R
 function withOddSharesTyped(offers: Offer[], draft: ReceiptDraft, payments: Payment[]): ReceiptDraft {
   const saved = new Map(payments.map(({ gameId, amount }) => [gameId, amount]));
   const typedShares: ReceiptDraft['typedShares'] = [];
-  for (const _ of draft.ticked) {
+  while (typedShares.length < draft.ticked.length) {
     const shares = splitPayment(totalAmount(payments), claimsOf(offers, { ...draft, typedShares }), draft);
     const odd = shares.find(({ gameId, amount }) => amount !== (saved.get(gameId) ?? 0));
     if (!odd) break;
@@ -107,10 +109,14 @@ export function correctionOfReceipt(batchId: string): ReceiptSource | undefined 
   const before = receiptRecordsOf(currentRecords(), batchId);
   const ids = gameIdsIn(before);
   const isOwn = ({ game }: GameBalance) => ids.has(game.id);
-  const payers = currentBalances().filter(isOwn).map(({ game }) => game.payer);
+  const payers = currentBalances()
+    .filter(isOwn)
+    .map(({ game }) => game.payer);
   const offers = gamesOfPayers(currentBalances(), payers)
     .filter((held) => isOwn(held) || held.balance > 0)
     // A game paid ahead is not completed by a correction to that payment.
-    .map((held) => (isOwn(held) ? { ...offerOf(balanceWithout(held, before)), completes: false } : offerOf(held)));
+    .map((held) =>
+      isOwn(held) ? { ...offerOf(balanceWithout(held, before)), completes: false } : offerOf(held),
+    );
   return before.payments[0] && correction(offers, before, before.payments[0]);
 }

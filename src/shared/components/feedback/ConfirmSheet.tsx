@@ -14,6 +14,8 @@ interface Props {
   destructive?: boolean;
   disabled?: boolean;
   onConfirm: () => void;
+  /** Other ways on, each of which closes the sheet first. */
+  alternatives?: { label: string; onPress: () => void }[];
   onClosed: () => void;
   children?: ReactNode;
 }
@@ -41,6 +43,9 @@ export function ConfirmSheet(props: Props) {
       }
     >
       <Text tone="muted">{message}</Text>
+      {props.alternatives?.map(({ label, onPress }, index) => (
+        <Button key={index} kind="quiet" label={label} onPress={() => sheet.close(onPress)} />
+      ))}
       {children}
     </Sheet>
   );

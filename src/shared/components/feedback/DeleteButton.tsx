@@ -1,15 +1,15 @@
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from './ConfirmSheet';
 
-interface Props {
+interface Props extends Pick<ComponentProps<typeof ConfirmSheet>, 'alternatives'> {
   /** As in "Delete game". */
   what: string;
   consequence: string;
   onDelete: () => void;
 }
 
-export function DeleteButton({ what, consequence, onDelete }: Props) {
+export function DeleteButton({ what, consequence, alternatives, onDelete }: Props) {
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -25,6 +25,7 @@ export function DeleteButton({ what, consequence, onDelete }: Props) {
           title={`Delete this ${what}?`}
           message={consequence}
           confirmLabel="Delete"
+          alternatives={alternatives}
           onConfirm={onDelete}
           onClosed={() => setAsking(false)}
         />
