@@ -13,6 +13,7 @@ test('Back and Forward walk the stack, and Back asks before it drops a draft', a
   await field(page, 'Fee').fill('75');
   await page.goBack();
   await tap(page, 'Keep editing');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(field(page, 'Fee')).toHaveValue('75');
   await page.goBack();
   await tap(page, 'Discard');

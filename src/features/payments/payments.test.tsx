@@ -152,7 +152,7 @@ test('the method opens on the payer’s last one, and at the field on Cash when 
 test.each([
   ['its X', () => fireEvent.press(button('Close'))],
   ['Back', () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')],
-  ['a drag', () => fireEvent(screen.getByTestId('sheet-handle'), 'responderRelease')],
+  ['a drag', () => fireEvent(screen.getByTestId('sheet-handle'), 'responderGrant')],
 ])('a sheet with a typed amount asks before %s closes it', async (_way, close) => {
   await launch(recordsWith({ games: [aGame()] }));
   await openRow();

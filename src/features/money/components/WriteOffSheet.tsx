@@ -32,7 +32,7 @@ export function WriteOffSheet({ payer, onClosed }: { payer: Payer; onClosed: () 
     <Sheet
       holdsList
       control={sheet}
-      title="Give up on what is owed"
+      title="Write off games"
       subtitle={payerLabel(name)}
       icon="close-circle-outline"
       tone="yellow"

@@ -59,6 +59,7 @@ function ReceiptEditor({ source, onSaved }: { source: ReceiptSource; onSaved: ()
   const gate = useFreeLimitGate();
   const { form, plan, amountField, toggle, typeShare, prepareSave } = useReceiptForm(source);
   const problem = problemWith(plan, money);
+  const corrects = source.before.payments.length > 0;
   const completed = plan.lines.filter(({ completes }) => completes).length;
 
   function save() {
@@ -68,9 +69,7 @@ function ReceiptEditor({ source, onSaved }: { source: ReceiptSource; onSaved: ()
 
   return (
     <FormScreen
-      title={
-        source.before.payments.length > 0 ? `Edit ${receiptNoun(source.opening)}` : 'One payment, many games'
-      }
+      title={corrects ? `Edit ${receiptNoun(source.opening)}` : 'One payment, many games'}
       subtitle={payersOf(source)}
       form={form}
       saveLabel="Save payment"
@@ -88,7 +87,10 @@ function ReceiptEditor({ source, onSaved }: { source: ReceiptSource; onSaved: ()
                 message={`Saving also completes ${pluralize(completed, 'game')} that ${completed === 1 ? 'is' : 'are'} still scheduled.`}
               />
             )}
-            <SectionHeading title="What each game gets" note="Oldest first" />
+            <SectionHeading
+              title="What each game gets"
+              note={corrects ? 'Its own games first' : 'Oldest first'}
+            />
           </>
         }
         empty={

@@ -104,19 +104,20 @@ export function receiptForGames(games: GameBalance[], chosen: boolean): ReceiptS
   return { ...source, batchId: source.idStem };
 }
 
-/** The receipt's own games, with its payers' other unpaid ones among them. */
+/** The receipt's own games, then its payers' other unpaid ones. */
 export function correctionOfReceipt(batchId: string): ReceiptSource | undefined {
   const before = receiptRecordsOf(currentRecords(), batchId);
   const ids = gameIdsIn(before);
-  const isOwn = ({ game }: GameBalance) => ids.has(game.id);
-  const payers = currentBalances()
-    .filter(isOwn)
-    .map(({ game }) => game.payer);
-  const offers = gamesOfPayers(currentBalances(), payers)
-    .filter((held) => isOwn(held) || held.balance > 0)
-    // A game paid ahead is not completed by a correction to that payment.
-    .map((held) =>
-      isOwn(held) ? { ...offerOf(balanceWithout(held, before)), completes: false } : offerOf(held),
-    );
-  return before.payments[0] && correction(offers, before, before.payments[0]);
+  const own = currentBalances().filter(({ game }) => ids.has(game.id));
+  const others = gamesOfPayers(
+    currentBalances(),
+    own.map(({ game }) => game.payer),
+  ).filter(({ game, balance }) => balance > 0 && !ids.has(game.id));
+  // A game paid ahead is not completed by a correction to that payment.
+  const ownOffers = own.map((held) => ({
+    gameBalance: balanceWithout(held, before),
+    completes: false,
+    expected: true,
+  }));
+  return before.payments[0] && correction([...ownOffers, ...others.map(offerOf)], before, before.payments[0]);
 }

@@ -12,7 +12,7 @@ export function AskingHandle({ onAsk }: { onAsk: () => void }) {
       testID="sheet-handle"
       className="items-center py-2.5"
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onAsk}
+      onResponderGrant={onAsk}
     >
       <View className="h-1 w-[42px] rounded-full bg-edge" />
     </View>
