@@ -27,7 +27,7 @@ function DateTimeFormat(_locale: string, options: Intl.DateTimeFormatOptions = {
   const { timeZone = DEVICE_ZONE } = options;
   if (timeZone !== 'UTC' && timeZone !== DEVICE_ZONE) throw new RangeError(`Unknown zone ${timeZone}`);
   return {
-    resolvedOptions: () => ({ timeZone }),
+    resolvedOptions: () => ({ locale: 'en-US', timeZone }),
     format(moment: Date | number) {
       const behind = timeZone === 'UTC' ? 0 : new Date(moment).getTimezoneOffset();
       const wall = new Date(Number(moment) - behind * 60_000);
