@@ -3,7 +3,6 @@ import { dueFor, type Due } from './due';
 import type { Adjustment, Game, Payment, Records } from './records';
 import { wasPlayed } from './status';
 import { totalAmount } from './sums';
-import { zoneName } from './wallTime';
 
 /** One game with its money worked out. Always derived from the records, never stored. */
 export interface GameBalance extends Due {
@@ -66,31 +65,14 @@ function byGame<Item extends { gameId: string }>(items: Item[]) {
   return groups;
 }
 
-const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
-  a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
-
-// An untouched game keeps its balance object, so its row does not render again.
-let lastBalances = new WeakMap<Game, GameBalance>();
-let lastZone: string | undefined;
-
-function currentBalance(game: Game, payments: readonly Payment[], adjustments: readonly Adjustment[]) {
-  const last = lastBalances.get(game);
-  if (last && sameItems(last.payments, payments) && sameItems(last.adjustments, adjustments)) return last;
-  const gameBalance = balanceOf(game, payments, adjustments);
-  lastBalances.set(game, gameBalance);
-  return gameBalance;
-}
-
 export type MoneyRecords = Pick<Records, 'games' | 'payments' | 'adjustments'>;
 
-/** Every game's balance, oldest first. */
+/** Every game's balance, oldest first. Games that start together keep the order of the records. */
 export function balancesOf(records: MoneyRecords): GameBalance[] {
-  // A game's month depends on the zone.
-  if (lastZone !== zoneName()) [lastZone, lastBalances] = [zoneName(), new WeakMap()];
   const payments = byGame(records.payments);
   const adjustments = byGame(records.adjustments);
   return records.games
-    .map((game) => currentBalance(game, payments.get(game.id) ?? NONE, adjustments.get(game.id) ?? NONE))
+    .map((game) => balanceOf(game, payments.get(game.id) ?? NONE, adjustments.get(game.id)))
     .sort((a, b) => a.startMs - b.startMs);
 }
 

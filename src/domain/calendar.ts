@@ -56,13 +56,23 @@ export const startOfDayMs = (date: string) => instantOf(wallTimeAt(date, '00:00'
 export const daysBetween = (earlier: string, later: string) =>
   Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
 
-/** Months counted from year 0, so that they compare and add as plain numbers. */
-export function monthNumberOf(moment: Date): number {
-  // Launch asks this of every game, and no zone is a whole day from UTC, so most need no offset.
+const utcMonthOf = (moment: Date) => moment.getUTCFullYear() * 12 + moment.getUTCMonth();
+
+// No zone is further than this from UTC.
+const FURTHEST_HOURS = 14;
+
+function isNearMonthEnd(moment: Date) {
   const day = moment.getUTCDate();
-  const wall = day === 1 || day >= 28 ? onTheClock(moment) : moment;
-  return wall.getUTCFullYear() * 12 + wall.getUTCMonth();
+  if (day === 1) return moment.getUTCHours() < FURTHEST_HOURS;
+  return day >= 28 && new Date(moment.getTime() + FURTHEST_HOURS * HOUR_MS).getUTCDate() === 1;
 }
+
+/**
+ * Months counted from year 0, so that they compare and add as plain numbers. Launch asks this of every
+ * game, so the zone is consulted only where it can matter.
+ */
+export const monthNumberOf = (moment: Date) =>
+  utcMonthOf(isNearMonthEnd(moment) ? onTheClock(moment) : moment);
 
 export const monthNumberOfDate = (date: string) =>
   Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;

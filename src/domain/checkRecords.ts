@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { differingStretch } from './changes/lists';
 import {
   COLLECTION_NAMES,
   ENTRY_SCHEMAS,
@@ -45,18 +46,30 @@ export function idsOf(list: { id: string }[]): Set<string> {
 export const lacksOwner = (ownerId: string | null | undefined, ids: Set<string>) =>
   typeof ownerId === 'string' && !ids.has(ownerId);
 
-/** Checks that ids are unique and that nothing has lost its owner. Lists shared with `checked` are skipped. */
+/** Hands the old list's set of ids on to the new list, and gives what differs between the two. */
+function carryIds(before: { id: string }[], after: { id: string }[]) {
+  const stretch = differingStretch(before, after);
+  const ids = idsOf(before);
+  knownIds.delete(before);
+  for (const { id } of stretch.before) ids.delete(id);
+  for (const { id } of stretch.after) ids.add(id);
+  knownIds.set(after, ids);
+  return { ids, entries: stretch.after, lostAny: stretch.before.some(({ id }) => !ids.has(id)) };
+}
+
+/** Checks that ids are unique and that nothing has lost its owner. What is shared with `checked` is skipped. */
 export function checkLinks(records: Records, checked?: Records) {
-  const changed = (name: ListName) => records[name] !== checked?.[name];
-  for (const name of LIST_NAMES.filter(changed)) {
-    if (idsOf(records[name]).size < records[name].length)
-      throw new Refusal(`Two entries of ${name} share one id.`);
+  const changes = new Map(LIST_NAMES.map((name) => [name, carryIds(checked?.[name] ?? [], records[name])]));
+  for (const [name, { ids }] of changes) {
+    if (ids.size < records[name].length) throw new Refusal(`Two entries of ${name} share one id.`);
   }
   for (const { list, key, owners, owner } of OWNERS) {
-    if (!changed(list) && !changed(owners)) continue;
     const ids = idsOf(records[owners]);
-    const index = records[list].findIndex((entry: Owned) => lacksOwner(entry[key], ids));
-    if (index >= 0) throw new Refusal(`Entry ${index + 1} of ${list} belongs to a ${owner} that is missing.`);
+    const isOrphan = (entry: object) => lacksOwner((entry as Owned)[key], ids);
+    const suspects = changes.get(owners)?.lostAny ? records[list] : changes.get(list)?.entries;
+    if (!suspects?.some(isOrphan)) continue;
+    const index = records[list].findIndex(isOrphan);
+    throw new Refusal(`Entry ${index + 1} of ${list} belongs to a ${owner} that is missing.`);
   }
 }
 

@@ -13,6 +13,7 @@ type OffsetAt = (instant: number) => number;
 
 /** Asking Intl is slow, so it is asked once a fortnight, and exactly only where the offset changes. */
 export function askedSparingly(offsetAt: OffsetAt): OffsetAt {
+  const met = new Set<number>();
   const known = new Map<number, number>();
   function offsetAtStartOf(fortnight: number) {
     const offset = known.get(fortnight) ?? offsetAt(fortnight * FORTNIGHT_MS);
@@ -21,6 +22,11 @@ export function askedSparingly(offsetAt: OffsetAt): OffsetAt {
   }
   return (instant) => {
     const fortnight = Math.floor(instant / FORTNIGHT_MS);
+    // A lone question costs one answer, where its fortnight would cost two.
+    if (!met.has(fortnight)) {
+      met.add(fortnight);
+      return offsetAt(instant);
+    }
     const offset = offsetAtStartOf(fortnight);
     return offset === offsetAtStartOf(fortnight + 1) ? offset : offsetAt(instant);
   };

@@ -2,8 +2,9 @@ interface Identified {
   id: string;
 }
 
+/** Searched from the newest, which is what is usually wanted. */
 export const byId = <Item extends Identified>(items: Item[], id: string | null | undefined) =>
-  items.find((item) => item.id === id);
+  items.findLast((item) => item.id === id);
 
 /** Each item replaces the one with its id, or goes last. Saving twice, as a double tap does, leaves one. */
 export function upsert<Item extends Identified>(items: Item[], saved: Item[]): Item[] {
@@ -26,6 +27,7 @@ export const amend = <Item>(items: Item[], matches: (item: Item) => boolean, cha
 
 /** The stretch of each list between the items that both start and end with. */
 export function differingStretch<Item>(before: Item[], after: Item[]) {
+  if (before === after) return { start: before.length, before: [], after: [] };
   const shorter = Math.min(before.length, after.length);
   let start = 0;
   let tail = 0;

@@ -39,9 +39,9 @@ export function keysOf(name: CollectionName, source: Source): string[] {
   if (isDoc(source)) return docKeys(name, source);
   const [number, length] = source;
   const first = `${KEY_PREFIX}${name}:${number}`;
-  return Array.from({ length: Math.ceil(length / PART_LENGTH) }, (_, part) =>
-    part ? `${first}:${part}` : first,
-  );
+  const keys = [first];
+  while (keys.length * PART_LENGTH < length) keys.push(`${first}:${keys.length}`);
+  return keys;
 }
 
 /** The number of the text that a key holds; NaN for any other key. */

@@ -20,7 +20,8 @@ export function parseStored(text: string, what: string): unknown {
 async function readJson(store: ReadableStore, name: CollectionName, source: Source) {
   const parts = await Promise.all(keysOf(name, source).map((key) => store.getItem(key)));
   if (parts.includes(null)) throw new Refusal(`A part of the ${name} data is missing.`);
-  const text = parts.join('');
+  // Hermes copies even a lone part to join it.
+  const text = (parts.length === 1 && parts[0]) || parts.join('');
   if (text.length !== (isDoc(source) ? source.length : source[1])) {
     throw new Refusal(`The ${name} data has the wrong length.`);
   }

@@ -65,6 +65,9 @@ export function createWriter(store: KeyValueStore, stored: Stored = { layout: EM
   let inDoubt: string[] | undefined;
   let hasRoot = false;
   let lastNumber: number | undefined;
+  let saved: Records | undefined;
+  // Set once unused keys are removed, until the next commit.
+  let swept: { hasReserve: boolean } | undefined;
 
   async function begin() {
     const keys = await storedKeys(store);
@@ -104,10 +107,13 @@ export function createWriter(store: KeyValueStore, stored: Stored = { layout: EM
 
   async function removeUnusedKeys() {
     const inUse = new Set([ROOT_KEY, RESERVE_KEY, ...keysIn(committed), ...(inDoubt ?? [])]);
-    for (const key of await storedKeys(store)) if (!inUse.has(key)) await store.removeItem(key);
+    const keys = await storedKeys(store);
+    for (const key of keys) if (!inUse.has(key)) await store.removeItem(key);
+    swept = { hasReserve: keys.includes(RESERVE_KEY) };
   }
 
   async function commit(wanted: Layout, sparing: boolean) {
+    swept = undefined;
     // Pages without a root read as damage, so an empty one goes first.
     if (!hasRoot) await writeRoot(EMPTY_LAYOUT);
     try {
@@ -133,6 +139,7 @@ export function createWriter(store: KeyValueStore, stored: Stored = { layout: EM
       await commit(wanted, unwritten > MOST_PAGES_AT_ONCE);
     } catch (error) {
       if (!deletes) throw error;
+      swept = undefined;
       await store.removeItem(RESERVE_KEY);
       await commit(wanted, true);
     }
@@ -140,7 +147,7 @@ export function createWriter(store: KeyValueStore, stored: Stored = { layout: EM
 
   /** Turns each patched page and format 1 doc into plain pages, one commit each. No record changes. */
   async function tidy() {
-    await removeUnusedKeys();
+    if (!swept) await removeUnusedKeys();
     for (const name of COLLECTION_NAMES) {
       for (const page of committed[name].filter((held) => !isPlain(held))) {
         const pages = committed[name].flatMap((held) => {
@@ -151,14 +158,18 @@ export function createWriter(store: KeyValueStore, stored: Stored = { layout: EM
         await commit({ ...committed, [name]: pages }, false).catch(() => undefined);
       }
     }
-    if (hasRoot && !(await storedKeys(store)).includes(RESERVE_KEY)) {
+    if (hasRoot && !swept?.hasReserve) {
       await store.setItem(RESERVE_KEY, ' '.repeat(RESERVE_LENGTH));
+      if (swept) swept.hasReserve = true;
     }
   }
 
   return async function write(records: Records): Promise<void> {
     if (lastNumber === undefined) await begin();
-    await commitChange(forEachCollection((name) => layOut(committed[name], entriesOf(records, name))));
+    const pagesFor = (name: CollectionName) =>
+      records[name] === saved?.[name] ? committed[name] : layOut(committed[name], entriesOf(records, name));
+    await commitChange(forEachCollection(pagesFor));
+    saved = records;
     await tidy().catch(() => undefined);
   };
 }
