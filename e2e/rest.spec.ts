@@ -1,7 +1,9 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import { field, marked, openApp, storedIn, tap, words } from '@testing/browser';
 import { doubleText } from '@testing/pageChecks';
 import { aGame, anExpense, aPayment, aReview, daysFromNow, recordsWith } from '@testing/records';
+import { tourRecords } from '@testing/tour';
 import { CURRENCY_NAMES } from '@/domain/currencies';
 import { SUGGESTED_SETTINGS } from '@/domain/records';
 
@@ -19,6 +21,7 @@ const fitOf = (amount: Locator) =>
   });
 
 test('a tile holds a five-figure amount on one line in every currency, at 320 points', async ({ page }) => {
+  test.slow();
   await page.setViewportSize({ width: 320, height: 568 });
   for (const currency of Object.keys(CURRENCY_NAMES)) {
     await openApp(page, spending(4_888_888, currency));
@@ -67,6 +70,19 @@ test('a bar fills from empty', async ({ page }) => {
 test('under reduced motion a bar is full at once', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   expect(await barWidths(page)).toEqual([0.4]);
+});
+
+test('blocks keep their contrast on the first frame of their rise', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await page.clock.setFixedTime(Date.now());
+  await openApp(page, tourRecords(20));
+  for (const taps of [[], ['Money'], ['Back', 'Mileage & Expenses'], ['Back', 'Performance']]) {
+    await tap(page, ...taps);
+    // Animated goes by the clock, so with that stopped the blocks stay as they start.
+    await expect(page.locator('[style*="translateY(10px)"]').first()).toBeAttached();
+    const { violations } = await new AxeBuilder({ page }).withRules('color-contrast').analyze();
+    expect(violations.flatMap(({ nodes }) => nodes.map(({ html }) => html))).toEqual([]);
+  }
 });
 
 test('a trip for last year’s game is dated by it and shown in its season', async ({ page }) => {

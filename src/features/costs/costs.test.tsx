@@ -171,3 +171,18 @@ test('the picker tells apart games with no teams, and finds them by date, time a
   expect(placesFor('2024-12-14')).toEqual(['Quill Park']);
   expect(placesFor('Field 1 Dec')).toEqual([]);
 });
+
+test.each([
+  ['Use 0.725', 72.5],
+  ['Keep 72.50', 7250],
+])('a trip’s rate of 72.5 asks whether cents were meant: %s', async (answer, rateCents) => {
+  await launch(recordsWith());
+  await tap('Mileage & Expenses', 'Add mileage');
+  expect(screen.getByText(/USD/)).toBeOnTheScreen();
+  type('Miles', '10');
+  type('Rate per mile', '72.5');
+  await tap('Save');
+  expect(stored().mileage).toEqual([]);
+  await tap(answer);
+  expect(stored().mileage).toMatchObject([{ rateCents }]);
+});

@@ -5,15 +5,17 @@ import { Checkbox } from '@/shared/components/forms/Checkbox';
 import { DateTimeField } from '@/shared/components/forms/DateTimeField';
 import { FieldPair } from '@/shared/components/forms/Field';
 import { FormScreen } from '@/shared/components/forms/FormScreen';
+import { RateField } from '@/shared/components/forms/RateField';
 import { TextField } from '@/shared/components/forms/TextField';
 import { useFinishAndLeave } from '@/shared/components/forms/useFinishAndLeave';
+import { useRateQuestion } from '@/shared/components/forms/useRateQuestion';
 import { Scroll } from '@/shared/components/layout/Scroll';
 import { Fact } from '@/shared/components/ui/Fact';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { newId } from '@/shared/services/ids';
 import { deleteEntry, saveEntry } from '@/state/actions/entries';
-import { currentRecords } from '@/state/recordsStore';
+import { currentRecords, useSettings } from '@/state/recordsStore';
 import { useTripForm } from '../hooks/useTripForm';
 import { GameField } from './GameField';
 
@@ -22,10 +24,18 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
   const [saved] = useState(() => byId(currentRecords().mileage, params?.tripId));
   const { form, value, repeatsLastTrip, setByHand, setEnd, pickGame } = useTripForm(saved, params?.gameId);
   const leaveAfter = useFinishAndLeave(form);
+  const { currency, mileageRateCents } = useSettings();
+  const { checkRate, rateSheet } = useRateQuestion(saved?.rateCents ?? mileageRateCents);
 
   function save() {
     const entered = form.validate();
-    if (entered) leaveAfter(() => saveEntry('mileage', { id: saved?.id ?? newId(), ...entered }));
+    if (!entered) return;
+    const trip = { id: saved?.id ?? newId(), ...entered };
+    checkRate({
+      rateCents: trip.rateCents,
+      currency,
+      onAnswer: (rateCents) => leaveAfter(() => saveEntry('mileage', { ...trip, rateCents })),
+    });
   }
 
   return (
@@ -49,10 +59,8 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
           <TextField label="Start" {...form.textField('from')} onChange={setByHand('from')} />
           <TextField label="End" {...form.textField('to')} onChange={setEnd} />
         </FieldPair>
-        <FieldPair>
-          <DateTimeField mode="date" label="Date" {...form.field('date')} onChange={setByHand('date')} />
-          <TextField kind="number" label="Rate per mile" {...form.textField('rateCents')} />
-        </FieldPair>
+        <DateTimeField mode="date" label="Date" {...form.field('date')} onChange={setByHand('date')} />
+        <RateField label="Rate per mile" currency={currency} {...form.textField('rateCents')} />
         {saved && (
           <DeleteButton
             what="trip"
@@ -61,6 +69,7 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
           />
         )}
       </Scroll>
+      {rateSheet}
     </FormScreen>
   );
 }
