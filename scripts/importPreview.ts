@@ -5,6 +5,9 @@ import { reasonFor, Refusal } from '@/domain/refusal';
 import { prefersDayFirst, readFile, readTableRows } from '@/features/import/readers/readers';
 import { previewLines, startsTicked } from '@/features/import/utils/preview';
 
+const WITH_MONEY = '--fees';
+const withMoney = process.argv.includes(WITH_MONEY);
+
 function previewOf(path: string) {
   const bytes = readFileSync(path);
   if (bytes.length > MAX_IMPORT_MB * MEGABYTE)
@@ -13,17 +16,24 @@ function previewOf(path: string) {
   const { rows, warning } =
     'calendar' in source
       ? source.calendar
-      : readTableRows(source.table, { columns: source.table.guessedColumns, dayFirst: prefersDayFirst() });
+      : readTableRows(source.table, {
+          columns: source.table.guessedColumns,
+          dayFirst: prefersDayFirst(),
+          withMoney,
+        });
 
   return {
     rows: previewLines(rows, []).map((line) => {
-      const { startAt, homeTeam, awayTeam, location, assignmentLevel, objection, remarks } = line.row;
+      const { startAt, homeTeam, awayTeam, location, assignmentLevel, objection, remarks, sport, money } =
+        line.row;
       return {
         startAt,
         homeTeam,
         awayTeam,
         location,
         assignmentLevel,
+        sport,
+        ...money,
         ticked: startsTicked(line),
         reason: line.standing === 'waiting' ? 'Left for the next import' : objection,
         remarks: remarks.length > 0 ? remarks : undefined,
@@ -33,9 +43,9 @@ function previewOf(path: string) {
   };
 }
 
-const paths = process.argv.slice(2);
+const paths = process.argv.slice(2).filter((argument) => argument !== WITH_MONEY);
 if (paths.length === 0) {
-  console.error('Usage: npm run -s import:preview -- FILE...');
+  console.error('Usage: npm run -s import:preview -- [--fees] FILE...');
   process.exitCode = 2;
 }
 

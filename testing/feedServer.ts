@@ -1,9 +1,10 @@
-// Calendars for tests and the benchmark, and a loopback server that behaves as feeds do.
+// Files for tests and the benchmark, and a loopback server that behaves as feeds do.
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { HOUR_MS } from '@/domain/calendar';
 import { MAX_IMPORT_MB, MEGABYTE } from '@/domain/limits';
+import type { Feed } from '@/domain/records';
 
 export const calendarOf = (...parts: string[]) =>
   ['BEGIN:VCALENDAR', 'VERSION:2.0', ...parts, 'END:VCALENDAR', ''].join('\r\n');
@@ -59,8 +60,34 @@ export function longCalendar(count: number, uidPrefix = 'game'): string {
   return calendarOf(easternZone('America/New_York'), easternZone('Eastern Standard Time'), ...events);
 }
 
+/** Forty played games at $50, of which the first eighteen are paid. */
+export const FORTY_GAMES = [
+  'Date,Time,Home,Away,Paid By,Fee,Paid',
+  ...Array.from({ length: 40 }, (_, index) => {
+    const date = new Date(Date.UTC(2025, 8, 1 + index)).toISOString().slice(0, 10);
+    return `${date},4:00 PM,Hosts ${index},Visitors ${index},Valley League,$50.00,${index < 18 ? 'Yes' : 'No'}`;
+  }),
+].join('\n');
+
+export const aFeed = (changes: Partial<Feed> = {}): Feed => ({
+  id: 'feed',
+  url: 'webcal://league.example/secret.ics',
+  sport: 'lacrosse',
+  lastFetchedAt: null,
+  lastError: null,
+  importedUids: [],
+  ...changes,
+});
+
+let timesAsked = 0;
+
 const ANSWERS: Record<string, (response: ServerResponse) => void> = {
   '/good': (response) => response.end(`\uFEFF${THREE_GAMES}`),
+  // With only an old Last-Modified, a cache may answer for months. The field's number counts the requests.
+  '/unchanging': (response) =>
+    response
+      .setHeader('Last-Modified', 'Mon, 01 Jan 2018 00:00:00 GMT')
+      .end(calendarOf(gameEvent('a', '20270410T140000Z', 'Hawks vs Owls', `LOCATION:Field ${++timesAsked}`))),
   // A character split by a fold, then a byte that is no UTF-8 at all.
   '/damaged': (response) =>
     response.end(

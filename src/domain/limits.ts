@@ -6,3 +6,6 @@ export const MEGABYTE = 1024 * 1024;
 export const MAX_BACKUP_MB = 50;
 export const MAX_IMPORT_MB = 5;
 export const MAX_IMPORT_ROWS = 500;
+export const MAX_FILE_ROWS = 50_000;
+export const MAX_FILE_LINE_LENGTH = 20_000;
+export const MAX_FILE_COLUMNS = 200;

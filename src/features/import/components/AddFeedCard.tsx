@@ -17,20 +17,23 @@ const HINT =
 interface Props {
   sport: SportChoice;
   busy: boolean;
+  /** The last address that could not be added, and why. */
+  failure?: { url: string; problem: string };
   onAdd: (url: string) => void;
 }
 
-export function AddFeedCard({ sport, busy, onAdd }: Props) {
+export function AddFeedCard({ sport, busy, failure, onAdd }: Props) {
   const [text, setText] = useState('');
   const [refused, setRefused] = useState(false);
   const url = text.trim();
   const valid = isFeedAddress(url);
 
+  const failed = failure?.url === url && !busy ? `Not added: ${failure.problem}` : undefined;
+
   function add() {
     setRefused(!valid);
     if (!valid) return;
     Keyboard.dismiss();
-    setText('');
     onAdd(url);
   }
 
@@ -44,7 +47,7 @@ export function AddFeedCard({ sport, busy, onAdd }: Props) {
         label="Feed URL"
         placeholder="https:// or webcal://"
         hint={HINT}
-        error={refused && !valid ? ADDRESS_RULE : undefined}
+        error={refused && !valid ? ADDRESS_RULE : failed}
         value={text}
         onChange={setText}
       />

@@ -6,10 +6,10 @@ import { Text } from '@/shared/components/ui/Text';
 import { openFile, type Opened } from '../services/openFile';
 
 export function ChooseFileCard({ onOpened }: { onOpened: (opened: Opened) => void }) {
-  const [{ reading, problem }, setAttempt] = useState<{ reading?: boolean; problem?: string }>({});
+  const [{ shareRead, problem }, setAttempt] = useState<{ shareRead?: number; problem?: string }>({});
 
   async function choose() {
-    const result = await openFile(() => setAttempt({ reading: true }));
+    const result = await openFile((share) => setAttempt({ shareRead: share }));
     setAttempt({ problem: result.problem });
     if (result.opened) onOpened(result.opened);
   }
@@ -20,7 +20,12 @@ export function ChooseFileCard({ onOpened }: { onOpened: (opened: Opened) => voi
         From a file
       </Text>
       <Text tone="muted">A calendar (.ics) or a spreadsheet saved as .csv.</Text>
-      <Button icon="document-outline" label="Choose a file" busy={reading} onPress={choose} />
+      <Button icon="document-outline" label="Choose a file" busy={shareRead !== undefined} onPress={choose} />
+      {!!shareRead && (
+        <Text tone="muted" tabular>
+          Reading the file… {Math.round(shareRead * 100)}%
+        </Text>
+      )}
       {!!problem && <Notice kind="error" message={problem} />}
     </Card>
   );

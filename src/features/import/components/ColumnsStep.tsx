@@ -3,7 +3,7 @@ import { Scroll } from '@/shared/components/layout/Scroll';
 import { Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import type { Opened, OpenedCsv } from '../services/openFile';
-import { COLUMN_ROLES, columnExample, columnName, columnPlaces, ROLE_NAMES } from '../utils/columnNames';
+import { columnExample, columnName, columnPlaces, lineExample } from '../utils/columnNames';
 
 interface Props {
   csv: OpenedCsv;
@@ -23,10 +23,19 @@ export function ColumnsStep({ csv, onRemapped, onDone }: Props) {
       footer={<Button grow label="Show preview" onPress={onDone} />}
     >
       <Scroll>
-        {COLUMN_ROLES.map((role) => (
+        <SelectField
+          label="Header row"
+          hint={lineExample(table, table.headerAt)}
+          options={Array.from({ length: csv.headerChoices + 1 }, (_, index) => index - 1)}
+          nameOf={(index) => (index < 0 ? 'None' : `Row ${index + 1}`)}
+          detailOf={(index) => lineExample(table, index)}
+          value={table.headerAt}
+          onChange={(index) => index !== table.headerAt && onRemapped(csv.withHeaderAt(index))}
+        />
+        {csv.roles.map(({ role, label }) => (
           <SelectField
             key={role}
-            label={ROLE_NAMES[role]}
+            label={label}
             hint={exampleOf(columns[role] ?? null)}
             options={options}
             nameOf={(index) => (index === null ? 'None' : columnName(table, index))}

@@ -1,5 +1,4 @@
 import { ActivityIndicator, View } from 'react-native';
-import type { Feed } from '@/domain/records';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { List } from '@/shared/components/layout/List';
 import { Screen } from '@/shared/components/layout/Screen';
@@ -8,31 +7,24 @@ import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
 import { colors } from '@/shared/styles/theme';
 import { deleteEntry } from '@/state/actions/entries';
-import { saveFeed } from '@/state/actions/imports';
 import { useRecords } from '@/state/recordsStore';
 import { useFeedRefresh } from '../hooks/useFeedRefresh';
 import type { Opened } from '../services/openFile';
 import { AddFeedCard, type SportChoice } from './AddFeedCard';
 import { ChooseFileCard } from './ChooseFileCard';
+import { FeeOfferCard } from './FeeOfferCard';
 import { FeedCard } from './FeedCard';
 
 interface Props {
   sport: SportChoice;
+  /** The games that the last import added. */
+  addedIds: string[];
   onOpened: (opened: Opened) => void;
 }
 
-export function SourceStep({ sport, onOpened }: Props) {
+export function SourceStep({ sport, addedIds, onOpened }: Props) {
   const feeds = useRecords((records) => records.feeds);
-  const { fetching, start, stop } = useFeedRefresh();
-
-  const refresh = (feed: Feed) =>
-    start({
-      feed,
-      onRead(reading) {
-        sport.onChange(feed.sport);
-        onOpened({ source: 'feed', reading });
-      },
-    });
+  const { fetching, failure, start, stop } = useFeedRefresh(onOpened);
 
   const progress = fetching && (
     <View className="flex-1 flex-row items-center gap-3">
@@ -51,11 +43,13 @@ export function SourceStep({ sport, onOpened }: Props) {
         keyOf={({ id }) => id}
         header={
           <>
+            <FeeOfferCard gameIds={addedIds} />
             <ChooseFileCard onOpened={onOpened} />
             <AddFeedCard
               sport={sport}
               busy={!!fetching}
-              onAdd={(url) => refresh(saveFeed(url, sport.value))}
+              failure={failure}
+              onAdd={(url) => start({ url, sport: sport.value })}
             />
             <SectionHeading title="Saved feeds" />
           </>
@@ -64,8 +58,8 @@ export function SourceStep({ sport, onOpened }: Props) {
         renderRow={(feed) => (
           <FeedCard
             feed={feed}
-            fetching={fetching?.feedId === feed.id}
-            onRefresh={() => refresh(feed)}
+            fetching={fetching?.url === feed.url}
+            onRefresh={() => start(feed)}
             onRemove={() => deleteEntry('feeds', feed.id)}
           />
         )}

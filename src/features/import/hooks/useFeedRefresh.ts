@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { Feed } from '@/domain/records';
 import { reasonFor } from '@/domain/refusal';
 import { showToast } from '@/shared/components/feedback/toastStore';
-import { noteFeedError, noteFeedFetched } from '@/state/actions/imports';
+import { noteFeedError, saveFetchedFeed } from '@/state/actions/imports';
 import { importReaders } from '../services/importReaders';
-import type { Reading } from '../types';
+import type { Opened } from '../services/openFile';
 import { addressToFetch } from '../utils/feedAddress';
 
 async function fetchReading(url: string, request: AbortController, onProgress: (bytes: number) => void) {
@@ -16,30 +16,27 @@ async function fetchReading(url: string, request: AbortController, onProgress: (
   }
 }
 
-interface Job {
-  feed: Feed;
-  onRead: (reading: Reading) => void;
-}
+type Job = Pick<Feed, 'url' | 'sport'>;
 
 /** One fetch at a time. Stopping it, starting another or leaving the screen drops its result. */
-export function useFeedRefresh() {
+export function useFeedRefresh(onOpened: (opened: Opened) => void) {
   const [job, setJob] = useState<Job>();
   const [bytes, setBytes] = useState(0);
+  const [failure, setFailure] = useState<{ url: string; problem: string }>();
+  const open = useEffectEvent(onOpened);
 
   useEffect(() => {
     if (!job) return;
+    const { url, sport } = job;
     const request = new AbortController();
     let wanted = true;
-    void fetchReading(job.feed.url, request, setBytes).then(({ reading, problem }) => {
+    void fetchReading(url, request, setBytes).then(({ reading, problem }) => {
       if (!wanted) return;
       setJob(undefined);
-      if (reading) {
-        noteFeedFetched(job.feed.id);
-        job.onRead(reading);
-      } else {
-        noteFeedError(job.feed.id, problem);
-        showToast(problem);
-      }
+      if (reading) return open({ feed: saveFetchedFeed(url, sport), reading });
+      noteFeedError(url, problem);
+      setFailure({ url, problem });
+      showToast(problem);
     });
     return () => {
       wanted = false;
@@ -48,10 +45,11 @@ export function useFeedRefresh() {
   }, [job]);
 
   return {
-    fetching: job && { feedId: job.feed.id, bytes },
-    start(next: Job) {
+    fetching: job && { url: job.url, bytes },
+    failure,
+    start({ url, sport }: Job) {
       setBytes(0);
-      setJob(next);
+      setJob({ url, sport });
     },
     stop: () => setJob(undefined),
   };

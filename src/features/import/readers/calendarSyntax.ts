@@ -1,4 +1,6 @@
 // The syntax of RFC 5545, as far as games need it.
+import { MAX_FILE_ROWS } from '@/domain/limits';
+import { tooManyRows } from './fileLimits';
 
 const PROPERTY_NAMES = [
   'UID',
@@ -38,7 +40,7 @@ const KEPT_LINE = new RegExp(
 );
 const ZONE_PARAMETER = /;TZID=(?:"([^"]*)"|([^;]*))/i;
 
-/** Never throws. A missing END spoils nothing: the next event starts afresh. */
+/** A missing END spoils nothing: the next event starts afresh. */
 export function calendarParts(text: string): CalendarParts {
   const parts: CalendarParts = { events: [], zones: [], ended: false };
   let filling: Properties | undefined;
@@ -63,6 +65,7 @@ export function calendarParts(text: string): CalendarParts {
     const name = line[1]?.toUpperCase() as PropertyName | 'BEGIN' | 'END';
     const value = line[3]?.trim() ?? '';
 
+    if (parts.events.length + parts.zones.length > MAX_FILE_ROWS) throw tooManyRows();
     if (name === 'BEGIN') begin(value.toUpperCase());
     else if (name === 'END') end(value.toUpperCase());
     else if (filling) {

@@ -4,8 +4,10 @@ export interface Clock {
   sinceMidnight: number;
   /** Whatever follows the time. */
   zoneName: string;
-  /** "2:00" or "14:00", as against "2:00 PM". */
-  bare: boolean;
+  /** "2:00", as against "2:00 PM", "02:00" or "14:00". */
+  halfUnknown: boolean;
+  /** "09:00" or "14:00". */
+  twentyFourHour: boolean;
 }
 
 const CLOCK =
@@ -35,14 +37,16 @@ function openingParts(text: string) {
 export function readClock(text: string): Clock | undefined {
   if (DAY_FRACTION.test(text)) {
     const minutes = Math.round((Number(text.replace(',', '.')) * DAY_MS) / MINUTE_MS);
-    return { sinceMidnight: minutes * MINUTE_MS, zoneName: '', bare: false };
+    return { sinceMidnight: minutes * MINUTE_MS, zoneName: '', halfUnknown: false, twentyFourHour: true };
   }
-  const parts = openingParts(text.replace(/^(12(:00)? ?)?noon/i, '12 PM'));
+  const parts = openingParts(text.replace(/^T/i, '').replace(/^(12(:00)? ?)?noon/i, '12 PM'));
   if (!parts || parts.hour > (parts.half === 'a' ? 12 : 23)) return undefined;
   const hour = parts.half ? (parts.hour % 12) + (parts.half === 'p' ? 12 : 0) : parts.hour;
+  const twentyFourHour = !parts.half && (hour > 12 || /^([0T]|\d{4})/i.test(text));
   return {
     sinceMidnight: hour * HOUR_MS + parts.minute * MINUTE_MS,
     zoneName: parts.rest.replace(/^\(|\)$/g, ''),
-    bare: !parts.half,
+    halfUnknown: !parts.half && !twentyFourHour && hour < 12,
+    twentyFourHour,
   };
 }

@@ -1,6 +1,6 @@
 // A zone from a calendar's own VTIMEZONE, which is how Outlook's zone names arrive.
-import { DAY_MS } from '@/domain/calendar';
-import { readOffset, zoneOfOffsets, type Zone } from './zones';
+import { DAY_MS, zoneOfOffsets } from '@/domain/wallTime';
+import { readOffset, type Zone } from './zones';
 import { readStamp, type Properties } from './calendarSyntax';
 import { remembered } from './remembered';
 

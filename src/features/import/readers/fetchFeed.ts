@@ -2,8 +2,7 @@ import axios from 'axios';
 import { MAX_IMPORT_MB, MEGABYTE } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
 import type { Reading } from '../types';
-import { isCalendar, NOT_A_CALENDAR, readCalendar } from './readCalendar';
-import { textOf } from './readFile';
+import { readFeed } from './readFile';
 import { UNCACHED } from './uncached';
 
 const DEADLINE_MS = 15_000;
@@ -38,7 +37,5 @@ export async function fetchFeed(
   if (Math.max(size, response?.data.byteLength ?? 0) > MAX_BYTES)
     throw new Refusal(`This feed is larger than the limit of ${MAX_IMPORT_MB} MB.`);
   if (!response) throw new Refusal('Feed unreachable');
-  const text = textOf(new Uint8Array(response.data));
-  if (!isCalendar(text)) throw new Refusal(NOT_A_CALENDAR);
-  return readCalendar(text);
+  return readFeed(new Uint8Array(response.data));
 }

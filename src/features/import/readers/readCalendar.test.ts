@@ -194,7 +194,7 @@ describe('any text gives rows that can be stored or that say why not', () => {
     );
   });
 
-  test.each(['\n', ' ', '"', '\\', ';', ' at', '\nBEGIN:VEVENT'])('a megabyte of %j', (unit) => {
+  test.each(['\n', ' ', '"', '\\', ';', ' at', '\nBEGIN:VALARM'])('a megabyte of %j', (unit) => {
     const run = unit.repeat(1_000_000 / unit.length);
     const { rows } = readCalendar(
       calendarOf(eventOf('DTSTART:20270410T140000Z', `SUMMARY:a${run}b`, `LOCATION;${run}`)),

@@ -1,7 +1,9 @@
 import type { Reading } from '../types';
 import { calendarParts, readStamp, unescaped, type CalendarParts, type Properties } from './calendarSyntax';
 import { definedZone } from './definedZone';
+import { describedIn, oneLine, readTitle } from './gameText';
 import { importRow } from './importRow';
+import { calledOffByStatus, calledOffInText } from './notAGame';
 import { remembered } from './remembered';
 import { quoted, startAtNoon, startIn, startOnDevice, unreadable, type Start } from './start';
 import { utcZone, zoneNamed, type Zone } from './zones';
@@ -55,21 +57,23 @@ function withoutRepeats(rivals: Properties[]): Properties[] {
   return [...new Map(rivals.map((event) => [gameOf(event), event])).values()];
 }
 
-/** Never throws: what cannot be read comes back as a row that says why. */
+/** What cannot be read comes back as a row that says why. Only too many events are refused. */
 export function readCalendar(text: string): Reading {
   const { events, zones, unfinished, ended } = calendarParts(text);
   const zoneOf = zoneFinder(zones);
   const versions = latestVersions(events);
 
-  const rows = [...versions.values()].flatMap(withoutRepeats).map((event) => {
+  const titleOf = remembered((text: string) => readTitle(oneLine(unescaped(text))));
+  const placeOf = remembered((text: string) => oneLine(unescaped(text)));
+  const statusOf = remembered(calledOffByStatus);
+
+  const rows = [...versions.values()].flatMap(withoutRepeats).map((event, key) => {
     const start = event === unfinished ? unreadable('the file stops here') : startOf(event, zoneOf);
-    const row = importRow(start, {
-      title: unescaped(event.SUMMARY),
-      location: unescaped(event.LOCATION),
-      notes: unescaped(event.DESCRIPTION),
-      status: event.STATUS ?? '',
-      uid: identityOf(event),
-    });
+    const title = titleOf(event.SUMMARY ?? '');
+    const notes = unescaped(event.DESCRIPTION).trim();
+    const texts = describedIn(notes, { ...title, location: placeOf(event.LOCATION ?? '') || title.location });
+    const notAGame = statusOf(event.STATUS ?? '') ?? title.notAGame ?? calledOffInText(notes);
+    const row = importRow(key, start, texts, notes, identityOf(event), notAGame);
     if (event.RRULE && !event['RECURRENCE-ID']) {
       row.remarks.push('Repeats; only the first date is imported');
       if (versions.has(identity(event.UID, event.DTSTART) ?? ''))

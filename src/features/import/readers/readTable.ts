@@ -1,48 +1,68 @@
 import { parse } from 'papaparse';
 import { Refusal } from '@/domain/refusal';
 import type { Table, TableLine } from '../types';
-import { columnsByContent, columnsByHeader, filledCount } from './guessColumns';
+import { withinLimits } from './fileLimits';
+import { columnsByContent, columnsByHeader, filledCount, holdsDate, trimmedCells } from './guessColumns';
 
-// The first leaves the choice to papaparse, which title rows mislead.
-const DELIMITERS = ['', ',', ';', '\t', '|'];
-const TOP_LINES = 30;
+const DELIMITERS = [',', ';', '\t', '|'];
+/** How far down the header may be. */
+export const TOP_LINES = 30;
+const TOP_CHARACTERS = 40_000;
 const DECLARED_DELIMITER = /^\s*"?sep=(.).*\n/i;
-const NO_SCHEDULE =
-  'Not a calendar file, and no dates were found in it as CSV. A game needs a date with a year.';
+const NO_SCHEDULE = 'Not a calendar file, and no dates were found in it as CSV.';
+
+const hasText = (cell: string) => cell.trim() !== '';
 
 function parsed(text: string, delimiter: string, preview = 0) {
-  const { data, errors, meta } = parse<string[]>(text, {
-    delimiter,
-    preview,
-    newline: '\n',
-    skipEmptyLines: 'greedy',
+  const { data, errors } = parse<string[]>(text, { delimiter, preview, newline: '\n' });
+  const lines: TableLine[] = [];
+  for (const cells of data) if (cells.some(hasText)) lines.push({ cells });
+  return { lines, brokenQuotes: errors.some(({ type }) => type === 'Quotes') };
+}
+
+/**
+ * The header is the line that names the most columns; one name could be chance, so it takes two. It holds no
+ * date, and only one that names the date can stand below a game. With none, it is the line above the first game.
+ */
+function findHeader(lines: TableLine[]): { headerAt: number; score: number } {
+  const top = lines.slice(0, TOP_LINES).map(trimmedCells);
+  let best = { headerAt: -1, score: 1 };
+  let firstGame = -1;
+  top.forEach((cells, index) => {
+    if (filledCount(cells) < 2) return;
+    if (cells.some(holdsDate)) {
+      if (firstGame < 0 || filledCount(top[firstGame] ?? []) * 2 < filledCount(cells)) firstGame = index;
+      return;
+    }
+    const columns = columnsByHeader(cells);
+    const score = Object.keys(columns).length;
+    if (score > best.score && (firstGame < 0 || columns.date !== undefined))
+      best = { headerAt: index, score };
   });
-  return {
-    lines: data.map((cells): TableLine => ({ cells: cells.map((cell) => cell.trim()) })),
-    brokenQuotes: errors.some(({ type }) => type === 'Quotes'),
-    delimiter: meta.delimiter,
-  };
+  if (best.headerAt >= 0) return best;
+  if (firstGame < 0) return { headerAt: -1, score: 0 };
+  const above = top[firstGame - 1] ?? [];
+  const headerAt = filledCount(above) > 1 && !above.some(holdsDate) ? firstGame - 1 : -1;
+  // Below any line of names, and higher the more cells it finds.
+  return { headerAt, score: 1 - 1 / filledCount(top[firstGame] ?? []) };
 }
 
-/** The line that names the most columns. One name could be chance, so it takes two. */
-function findHeader(lines: TableLine[]): { index: number; named: number } {
-  const counts = lines.slice(0, TOP_LINES).map(({ cells }) => Object.keys(columnsByHeader(cells)).length);
-  const named = Math.max(0, ...counts);
-  return named >= 2 ? { index: counts.indexOf(named), named } : { index: -1, named: 0 };
-}
-
+/** Not papaparse's own guess, which title rows mislead. */
 function bestDelimiter(text: string): string {
-  return DELIMITERS.map((candidate) => {
-    const { lines, delimiter } = parsed(text, candidate, TOP_LINES * 2);
-    return { delimiter, named: findHeader(lines).named };
-  }).reduce((best, next) => (next.named > best.named ? next : best)).delimiter;
+  const top = text.slice(0, TOP_CHARACTERS);
+  const present = DELIMITERS.filter((delimiter) => top.includes(delimiter));
+  if (present.length < 2) return present[0] ?? ',';
+  return present
+    .map((delimiter) => ({ delimiter, ...findHeader(parsed(top, delimiter, TOP_LINES * 2).lines) }))
+    .reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
 }
 
 function linesOf(fileText: string): TableLine[] {
-  const withDeclaration = fileText.replace(/\r\n?/g, '\n');
+  const declared = DECLARED_DELIMITER.exec(fileText.slice(0, 200));
+  const body = fileText.slice(declared?.[0].length);
   // papaparse takes a quote for plain text when a space comes before it.
-  const text = withDeclaration.replace(DECLARED_DELIMITER, '').replace(/([,;\t|]) +"(?!")/g, '$1"');
-  const delimiter = DECLARED_DELIMITER.exec(withDeclaration)?.[1] ?? bestDelimiter(text);
+  const text = body.includes(' "') ? body.replace(/([,;\t|]) +"(?!")/g, '$1"') : body;
+  const delimiter = declared?.[1] ?? bestDelimiter(text);
   const whole = parsed(text, delimiter);
   if (!whole.brokenQuotes) return whole.lines;
 
@@ -53,31 +73,24 @@ function linesOf(fileText: string): TableLine[] {
   });
 }
 
-/** With no known header, the header is the line above the first date, if that is more than a title. */
-function findBody(lines: TableLine[]): { headers: string[]; body: TableLine[] } {
-  const { index } = findHeader(lines);
-  if (index >= 0) return { headers: lines[index]?.cells ?? [], body: lines.slice(index + 1) };
-
-  const first = lines
-    .slice(0, TOP_LINES)
-    .findIndex((line) => filledCount(line) > 1 && columnsByContent(line).date !== undefined);
-  if (first < 0) throw new Refusal(NO_SCHEDULE);
-  const above = lines[first - 1];
-  return { headers: above && filledCount(above) > 1 ? above.cells : [], body: lines.slice(first) };
-}
-
-export function readTable(text: string): Table {
-  const { headers, body } = findBody(linesOf(text));
-  const repeatsHeader = ({ cells }: TableLine) =>
-    headers.length > 0 &&
-    headers.every((header, index) => header.toLowerCase() === (cells[index] ?? '').toLowerCase());
-  const lines = body.filter((line) => !repeatsHeader(line));
-
+/** The table that these lines make under the given header. */
+export function tableOf(lines: TableLine[], headerAt: number): Table {
+  const headers = trimmedCells(lines[headerAt] ?? { cells: [] });
   const named = columnsByHeader(headers);
-  const sample = lines.find((line) => filledCount(line) > 1);
-  const found = sample ? columnsByContent(sample, headers) : {};
+  const sample = lines
+    .slice(headerAt + 1, headerAt + 1 + TOP_LINES)
+    .map(trimmedCells)
+    .find((cells) => filledCount(cells) > 1 && cells.some(holdsDate));
+  const found = columnsByContent(sample ?? [], headers);
   // "Day" may be the weekday, so only a header that says "date" outranks the cells.
   const saysDate = /date/i.test(headers[named.date ?? -1] ?? '');
   const date = saysDate ? named.date : (found.date ?? named.date);
-  return { headers, lines, guessedColumns: { ...found, ...named, date } };
+  return { lines, headerAt, headers, guessedColumns: { ...found, ...named, date } };
+}
+
+export function readTable(text: string): Table {
+  const lines = linesOf(withinLimits(text));
+  const { headerAt, score } = findHeader(lines);
+  if (score === 0) throw new Refusal(NO_SCHEDULE);
+  return tableOf(lines, headerAt);
 }

@@ -1,12 +1,14 @@
-import { HOUR_MS } from '@/domain/calendar';
+import { HOUR_MS, instantOf } from '@/domain/wallTime';
 import type { ImportRow } from '../types';
-import { deviceZone, type Zone } from './zones';
+import type { Zone } from './zones';
 
 export type Start = Pick<ImportRow, 'startAt' | 'timeGiven' | 'objection'>;
 
 const EARLIEST = Date.UTC(1900, 0);
 const LATEST = Date.UTC(2200, 0);
 const QUOTED_LENGTH = 40;
+
+export const isWithinYears = (wall: number) => wall >= EARLIEST && wall < LATEST;
 
 export const quoted = (text: string) =>
   `“${text.slice(0, QUOTED_LENGTH)}${text.length > QUOTED_LENGTH ? '…' : ''}”`;
@@ -18,14 +20,14 @@ export const unreadable = (reason: string): Start => ({
 });
 
 export function startIn(zone: Zone | undefined, zoneName: string, wall: number): Start {
-  if (wall < EARLIEST || wall >= LATEST) return unreadable(`the year is ${new Date(wall).getUTCFullYear()}`);
+  if (!isWithinYears(wall)) return unreadable(`the year is ${new Date(wall).getUTCFullYear()}`);
   if (!zone) return unreadable(`unknown time zone ${quoted(zoneName)}`);
   const instant = zone(wall);
   if (instant === undefined) return unreadable(`${quoted(zoneName)} is not in force on that date`);
   return { startAt: new Date(instant).toISOString(), timeGiven: true };
 }
 
-export const startOnDevice = (wall: number) => startIn(deviceZone, '', wall);
+export const startOnDevice = (wall: number) => startIn(instantOf, '', wall);
 
 export const startAtNoon = (midnight: number): Start => ({
   ...startOnDevice(midnight + 12 * HOUR_MS),

@@ -1,116 +1,105 @@
-import { HOUR_MS } from '@/domain/calendar';
-import type { ColumnRole, ImportRow, Mapping, Table, TableLine, TableReading } from '../types';
-import { isTimeOpen, readClock, type Clock } from './clockText';
-import { readDate, splitDateAndTime, type DateReadings } from './dateText';
-import { filledCount } from './guessColumns';
+import type { Columns, ImportRow, Mapping, Table, TableLine, TableReading } from '../types';
+import { orderOf } from './dateOrder';
+import type { DateReadings } from './dateText';
+import { joinedPlace } from './gameText';
+import { filledCount, trimmedCells } from './guessColumns';
 import { importRow } from './importRow';
-import { remembered } from './remembered';
-import { quoted, startAtNoon, startIn, startOnDevice, unreadable, type Start } from './start';
-import { zoneNamed } from './zones';
+import { cellReaders, type CellReaders } from './lineCells';
+import { startReader } from './lineStart';
+import { moneyReader } from './rowMoney';
+import { quoted, type Start } from './start';
 
-const FIRST_MORNING_GAME = 8 * HOUR_MS;
-const NOON = 12 * HOUR_MS;
-const OTHERWISE_DELIMITED = /\d[,;|][^ ]/;
-
-interface Moment {
-  dateText: string;
-  timeText: string;
-  dates: DateReadings;
-  clock?: Clock;
-}
-
-function momentReader() {
-  const datesOf = remembered(readDate);
-  return (dateCell: string, timeCell: string): Moment => {
-    const { date, time } = splitDateAndTime(dateCell);
-    // Spreadsheets write a date alone with a time of midnight.
-    const ownTime = /^(0?0:00(:00(\.0+)?)?|12:00(:00)? ?am)$/i.test(time) ? '' : time;
-    const timeText = timeCell ? splitDateAndTime(timeCell).time || timeCell : ownTime;
-    return { dateText: date, timeText, dates: datesOf(date), clock: readClock(timeText) };
-  };
-}
-
-/** Undefined when the column fits both orders with different results, or neither order throughout. */
-function provenOrder(column: DateReadings[]): keyof DateReadings | undefined {
-  const differing = column.filter(({ monthFirst, dayFirst }) => monthFirst !== dayFirst);
-  const fits = (order: keyof DateReadings) => differing.every((dates) => dates[order] !== undefined);
-  if (differing.length === 0) return 'monthFirst';
-  if (fits('monthFirst') === fits('dayFirst')) return undefined;
-  return fits('dayFirst') ? 'dayFirst' : 'monthFirst';
-}
-
-/** A column with "2:00" but nothing like "14:00" or "09:00" is on a 12-hour clock and has lost its AM and PM. */
-function lacksAmAndPm(moments: Moment[]): boolean {
-  const bare = moments.flatMap(({ clock, timeText }) => (clock?.bare ? { ...clock, timeText } : []));
-  return (
-    bare.some(({ sinceMidnight }) => sinceMidnight < FIRST_MORNING_GAME) &&
-    bare.every(({ sinceMidnight, timeText }) => sinceMidnight < NOON + HOUR_MS && !timeText.startsWith('0'))
-  );
-}
+const OTHERWISE_DELIMITED = /^[^ ]*\d[,;|][^ ]*[,;| ]/;
+const TOTAL = /^(\w+ )?((sub-?)?totals?|sum)\b/i;
 
 /** Titles, section headings and totals. */
-function isDecoration(line: TableLine, row: ImportRow, { dateText }: Moment): boolean {
-  const namesGame = row.homeTeam || row.awayTeam || row.assignmentLevel;
-  const malformed = line.brokenQuotes || line.cells.some((cell) => OTHERWISE_DELIMITED.test(cell));
-  if (malformed || row.timeGiven) return false;
-  return filledCount(line) === 1 || (!namesGame && !row.startAt && !/\d/.test(dateText));
+function isDecoration(line: TableLine, row: ImportRow, dateText: string): boolean {
+  const cells = trimmedCells(line);
+  if (line.brokenQuotes || OTHERWISE_DELIMITED.test(cells[0] ?? '')) return false;
+  if (filledCount(cells) === 1) return true;
+  if (row.startAt) return false;
+  const namesGame = row.homeTeam || row.awayTeam || row.assignmentLevel || row.location;
+  const wordy = cells.filter((cell) => /[a-z]{2}/i.test(cell)).length;
+  return TOTAL.test(cells.find(Boolean) ?? '') || (!namesGame && !/\d/.test(dateText) && wordy < 3);
 }
 
-function warningFor({ columns }: Mapping, unclearOrder: keyof DateReadings | undefined) {
+const repeatsHeader = (line: TableLine, headers: string[]) =>
+  trimmedCells(line).slice(0, headers.length).join().toLowerCase() === headers.join().toLowerCase();
+
+const firstWords = (line: TableLine) => quoted(trimmedCells(line).find(Boolean) ?? '');
+
+function missingColumn(columns: Columns) {
   if (columns.date === undefined) return 'No column is chosen for the date.';
-  if ((columns.home ?? columns.away ?? columns.title ?? columns.level) === undefined)
-    return 'No column is chosen for the teams.';
-  if (!unclearOrder) return undefined;
-  const first = unclearOrder === 'dayFirst' ? 'day' : 'month';
-  return `The dates do not settle whether the day or the month comes first. They are read ${first} first.`;
+  const namesGames = (columns.home ?? columns.away ?? columns.title ?? columns.level) !== undefined;
+  return namesGames ? undefined : 'No column is chosen for the teams.';
 }
 
-export function readTableRows({ headers, lines }: Table, mapping: Mapping): TableReading {
-  const cellOf = (cells: string[], role: ColumnRole) => cells[mapping.columns[role] ?? -1] ?? '';
-  const readMoment = momentReader();
-  const entries = lines.map((line) => ({
-    line,
-    moment: readMoment(cellOf(line.cells, 'date'), cellOf(line.cells, 'time')),
-  }));
+function rowOf(key: number, start: Start, cells: string[], cell: CellReaders, withMoney = false): ImportRow {
+  const title = cell.title(cells);
+  const home = cell.home(cells);
+  const away = cell.away(cells);
+  const notes = cell.notes(cells);
+  const ownTeams = home.name !== '' || away.name !== '';
+  const texts = {
+    homeTeam: ownTeams ? home.name : title.homeTeam,
+    awayTeam: ownTeams ? away.name : title.awayTeam,
+    assignmentLevel: cell.level(cells) || title.assignmentLevel,
+    location: joinedPlace(cell.location(cells), cell.subVenue(cells)) || title.location,
+  };
+  const notAGame =
+    cell.status(cells).notAGame ??
+    title.notAGame ??
+    notes.notAGame ??
+    home.notAGame ??
+    away.notAGame ??
+    cell.kind(cells) ??
+    // Some leagues name the round's idle team on every line.
+    (texts.homeTeam && texts.awayTeam ? undefined : cell.bye(cells));
+  const row = importRow(key, start, texts, notes.text, cell.number(cells), notAGame);
+  if (withMoney && notAGame?.wasAssigned) row.objection = start.objection;
 
-  const proven = provenOrder(entries.map(({ moment }) => moment.dates));
-  const order = proven ?? (mapping.dayFirst ? 'dayFirst' : 'monthFirst');
-  const halvesLost = lacksAmAndPm(entries.map(({ moment }) => moment));
-  const zoneOf = remembered(zoneNamed);
-  // As in "Time (ET)".
-  const headerNote = /\(([^()]+)\)$/.exec(cellOf(headers, 'time') || cellOf(headers, 'date'))?.[1];
-  const headerZone = headerNote && zoneOf(headerNote) ? headerNote : '';
+  const { text, sport } = cell.sport(cells);
+  if (sport) row.sport = sport;
+  else if (text) row.remarks.push(`${quoted(text)} is not one of the sports`);
+  return row;
+}
 
-  function startOf({ cells, brokenQuotes }: TableLine, { dateText, timeText, dates, clock }: Moment): Start {
-    const midnight = dates[order];
-    if (brokenQuotes) return unreadable('a quotation mark is out of place');
-    if (midnight === undefined)
-      return unreadable(dateText ? `${quoted(dateText)} is not a date with a year` : 'no date is given');
-    if (isTimeOpen(timeText)) return startAtNoon(midnight);
-    if (!clock) return unreadable(`the time is ${quoted(timeText)}`);
+export function readTableRows({ headers, headerAt, lines }: Table, mapping: Mapping): TableReading {
+  const { columns, withMoney } = mapping;
+  const cell = cellReaders(headers, mapping);
+  const body = lines.slice(headerAt + 1);
 
-    const wall = midnight + clock.sinceMidnight;
-    const zoneName = clock.zoneName || cellOf(cells, 'zone') || headerZone;
-    const start = zoneName ? startIn(zoneOf(zoneName), zoneName, wall) : startOnDevice(wall);
-    if (halvesLost && clock.bare && clock.sinceMidnight < NOON)
-      start.objection ??= `${quoted(timeText)} has no AM or PM, and is read as morning`;
-    return start;
-  }
+  const dates = new Set<DateReadings>();
+  for (const { cells } of body) dates.add(cell.date(cells).dates);
+  if (columns.paidOn !== undefined) for (const { cells } of body) dates.add(cell.paidOn(cells).dates);
+  const { order, dateOrder, warning } = orderOf([...dates], mapping);
+  const starts = startReader(cell, headers, mapping, order);
+  const addMoney = moneyReader(cell, columns, order);
 
-  const rows = entries.flatMap(({ line, moment }) => {
-    const cell = (role: ColumnRole) => cellOf(line.cells, role);
-    const row = importRow(startOf(line, moment), {
-      title: cell('title'),
-      home: cell('home'),
-      away: cell('away'),
-      level: cell('level'),
-      location: cell('location'),
-      notes: cell('notes'),
-      status: cell('status'),
-    });
-    if (headers.length > 0 && line.cells.slice(headers.length).some(Boolean))
+  const rows: ImportRow[] = [];
+  const skipped = lines.slice(0, Math.max(0, headerAt)).map(firstWords);
+  body.forEach((line, index) => {
+    const { cells } = line;
+    const remarks: string[] = [];
+    const row = rowOf(headerAt + 1 + index, starts.startOf(line, remarks), cells, cell, withMoney);
+    const plainlyAGame = row.timeGiven || (row.startAt && row.homeTeam);
+    if (!plainlyAGame && headerAt >= 0 && repeatsHeader(line, headers)) return;
+    if (!plainlyAGame && isDecoration(line, row, cell.date(cells).text))
+      return skipped.push(firstWords(line));
+
+    if (remarks.length > 0) row.remarks.push(...remarks);
+    if (
+      headerAt >= 0 &&
+      cells.length > headers.length &&
+      filledCount(trimmedCells(line).slice(headers.length))
+    )
       row.objection ??= 'More cells than the header has, so its columns may be shifted';
-    return isDecoration(line, row, moment) ? [] : [row];
+    if (withMoney && row.startAt) addMoney(row, row.startAt, cells);
+    rows.push(row);
   });
-  return { rows, dateOrderUnclear: !proven, warning: warningFor(mapping, proven ? undefined : order) };
+
+  const halfOfDayUnclear = starts.halfOfDayUnclear();
+  const half = `Times from 7:00 to 11:59 with no AM or PM are read as ${mapping.evening ? 'evening' : 'morning'}.`;
+  const warnings = [missingColumn(columns), warning, halfOfDayUnclear && half].filter(Boolean);
+  return { rows, dateOrder, halfOfDayUnclear, skipped, warning: warnings.join(' ') || undefined };
 }

@@ -1,38 +1,16 @@
 // A wall time is what a clock shows, held as the milliseconds it would be in UTC.
 import { IANAZone } from 'luxon';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/calendar';
-import { remembered } from './remembered';
-
-const FORTNIGHT_MS = 14 * DAY_MS;
+import { askedSparingly, HOUR_MS, MINUTE_MS, zoneOfOffsets } from '@/domain/wallTime';
 
 /** Turns a wall time into an instant; undefined when the zone's name does not fit that date. */
 export type Zone = (wall: number) => number | undefined;
 
 export const utcZone: Zone = (wall) => wall;
 
-/** As RFC 5545 has it: a skipped or repeated hour takes the offset from before the change. */
-export function zoneOfOffsets(offsetAt: (instant: number) => number): (wall: number) => number {
-  return (wall) => {
-    const before = offsetAt(wall - DAY_MS);
-    const after = offsetAt(wall + DAY_MS);
-    if (before === after || offsetAt(wall - before) === before) return wall - before;
-    return wall - (offsetAt(wall - after) === after ? after : before);
-  };
-}
-
-export const deviceZone = zoneOfOffsets((instant) => -new Date(instant).getTimezoneOffset() * MINUTE_MS);
-
 function ianaZone(name: string): Zone | undefined {
   const zone = IANAZone.create(name);
   if (!zone.isValid || Number.isNaN(zone.offset(0))) return undefined;
-  const offsetAt = (instant: number) => Math.round(zone.offset(instant) * MINUTE_MS);
-  // Asking Intl is slow, so it is asked once a fortnight, and exactly only where the offset changes.
-  const offsetAtStartOf = remembered((fortnight: number) => offsetAt(fortnight * FORTNIGHT_MS));
-  return zoneOfOffsets((instant) => {
-    const fortnight = Math.floor(instant / FORTNIGHT_MS);
-    const offset = offsetAtStartOf(fortnight);
-    return offset === offsetAtStartOf(fortnight + 1) ? offset : offsetAt(instant);
-  });
+  return zoneOfOffsets(askedSparingly((instant) => Math.round(zone.offset(instant) * MINUTE_MS)));
 }
 
 /** Reads "-0500", "+05:30" and "-5". */
@@ -58,10 +36,40 @@ function abbreviatedZone(abbreviation: string): Zone | undefined {
   return (wall) => (zone(wall) === wall - offset ? wall - offset : undefined);
 }
 
+// Outlook's names for zones, which other programs pass on with no definition.
+const WINDOWS_ZONES: [RegExp, string][] = [
+  [/^eastern$/, 'America/New_York'],
+  [/^central$/, 'America/Chicago'],
+  [/^mountain$/, 'America/Denver'],
+  [/^pacific$/, 'America/Los_Angeles'],
+  [/^(us mountain|arizona)$/, 'America/Phoenix'],
+  [/^(us eastern|indiana \(east\))$/, 'America/Indiana/Indianapolis'],
+  [/^alaskan?$/, 'America/Anchorage'],
+  [/^hawaii(an)?$/, 'Pacific/Honolulu'],
+  [/^atlantic$/, 'America/Halifax'],
+  [/^newfoundland$/, 'America/St_Johns'],
+  [/^(canada central|saskatchewan)$/, 'America/Regina'],
+  [/^(gmt$|dublin, )/, 'Europe/London'],
+  [/^((w\. europe|romance|central europe(an)?)$|amsterdam, |brussels, )/, 'Europe/Berlin'],
+  [/^(aus eastern$|canberra, )/, 'Australia/Sydney'],
+  [/^(new zealand$|auckland, )/, 'Pacific/Auckland'],
+];
+
+function windowsZone(name: string): Zone | undefined {
+  const place = name
+    .toLowerCase()
+    .replace(/^\((utc|gmt)[^)]*\) ?/, '')
+    .replace(/( standard| daylight)? time( \((us (&|and) )?canada\))?$/, '');
+  const known = WINDOWS_ZONES.find(([pattern]) => pattern.test(place));
+  return known && ianaZone(known[1]);
+}
+
 export function zoneNamed(name: string): Zone | undefined {
   const capitals = name.toUpperCase();
   const offset = readOffset(capitals.replace(/^(Z|UTC|GMT) ?/, '') || '+0');
   if (offset !== undefined) return (wall) => wall - offset;
   // Intl accepts abbreviations in senses of its own: its BST is Bangladesh.
-  return /^(?![CEW]ET)[A-Z]{2,3}$/.test(capitals) ? abbreviatedZone(capitals) : ianaZone(name);
+  return /^(?![CEW]ET)[A-Z]{2,3}$/.test(capitals)
+    ? abbreviatedZone(capitals)
+    : (windowsZone(name) ?? ianaZone(name));
 }

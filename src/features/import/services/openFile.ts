@@ -1,43 +1,74 @@
-import type { ImportPlan } from '@/domain/changes/imports';
 import { MAX_IMPORT_MB } from '@/domain/limits';
+import type { Feed } from '@/domain/records';
 import { reasonFor } from '@/domain/refusal';
 import { device } from '@/shared/config/device';
 import { pickFile } from '@/shared/services/pickFile';
-import type { Mapping, Reading, Table } from '../types';
+import { headersKey, rememberColumns, rememberedColumns } from '@/state/rememberedColumns';
+import type { ColumnRole, Mapping, Reading, Table, TableReading } from '../types';
 import { importReaders, type Readers } from './importReaders';
 
 export interface OpenedCsv {
   table: Table;
   mapping: Mapping;
-  dateOrderUnclear: boolean;
+  reading: TableReading;
+  roles: { role: ColumnRole; label: string; money?: boolean }[];
+  /** How many lines, from the top, can be the header. */
+  headerChoices: number;
   remap(changes: Partial<Mapping>): Opened;
+  withHeaderAt(index: number): Opened;
 }
 
 /** A feed or file that has been read, and awaits the user's ticks. */
 export interface Opened {
-  source: ImportPlan['source'];
   reading: Reading;
+  feed?: Feed;
   csv?: OpenedCsv;
 }
 
 function openTable(readers: Readers, table: Table, mapping: Mapping): Opened {
-  const { dateOrderUnclear, ...reading } = readers.readTableRows(table, mapping);
-  const remap = (changes: Partial<Mapping>) => openTable(readers, table, { ...mapping, ...changes });
-  return { source: 'file', reading, csv: { table, mapping, dateOrderUnclear, remap } };
+  function reopen(next: Table, changes: Partial<Mapping>) {
+    if (changes.columns) void rememberColumns(next.headers, changes.columns);
+    return openTable(readers, next, { ...mapping, ...changes });
+  }
+
+  const reading = readers.readTableRows(table, mapping);
+  const csv: OpenedCsv = {
+    table,
+    mapping,
+    reading,
+    roles: readers.COLUMN_ROLES.map((role) => ({ role, ...readers.columnOf(role) })),
+    headerChoices: Math.min(readers.TOP_LINES, table.lines.length),
+    remap: (changes) => reopen(table, changes),
+    withHeaderAt(index) {
+      const next = readers.tableOf(table.lines, index);
+      return reopen(next, { columns: next.guessedColumns });
+    },
+  };
+  return { reading, csv };
+}
+
+/** Columns chosen by hand for the same headers outrank the guess, wherever those headers stand. */
+async function asLastMapped(readers: Readers, guessed: Table) {
+  const top = guessed.lines.slice(0, readers.TOP_LINES).map((line) => headersKey(readers.trimmedCells(line)));
+  const saved = (await rememberedColumns()).find(({ headers }) => top.includes(headers));
+  if (!saved) return { table: guessed, columns: guessed.guessedColumns };
+  return { table: readers.tableOf(guessed.lines, top.indexOf(saved.headers)), columns: saved.columns };
 }
 
 /** Gives neither when the user backs out of the picker. */
-export async function openFile(onPicked: () => void): Promise<{ opened?: Opened; problem?: string }> {
+export async function openFile(
+  onProgress: (share: number) => void,
+): Promise<{ opened?: Opened; problem?: string }> {
   try {
     const file = await pickFile(MAX_IMPORT_MB);
     if (!file) return {};
-    onPicked();
+    onProgress(0);
     const readers = await importReaders.load();
-    const content = readers.readFile(new Uint8Array(await file.arrayBuffer()));
-    if ('calendar' in content) return { opened: { source: 'file', reading: content.calendar } };
-    const { table } = content;
+    const content = await readers.readFileGradually(new Uint8Array(await file.arrayBuffer()), onProgress);
+    if ('calendar' in content) return { opened: { reading: content.calendar } };
+    const { table, columns } = await asLastMapped(readers, content.table);
     const dayFirst = readers.prefersDayFirst(device.locale);
-    return { opened: openTable(readers, table, { columns: table.guessedColumns, dayFirst }) };
+    return { opened: openTable(readers, table, { columns, dayFirst, groupingMark: device.groupingMark }) };
   } catch (error) {
     return { problem: reasonFor(error, 'This file could not be opened. Try again.') };
   }

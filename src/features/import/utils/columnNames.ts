@@ -1,29 +1,24 @@
-import type { ColumnRole, Table } from '../types';
-
-export const ROLE_NAMES: Record<ColumnRole, string> = {
-  date: 'Date',
-  time: 'Time',
-  home: 'Home team',
-  away: 'Away team',
-  title: 'Title with both teams',
-  location: 'Location',
-  level: 'Level',
-  notes: 'Notes',
-  status: 'Status',
-  zone: 'Time zone',
-};
-
-export const COLUMN_ROLES = Object.keys(ROLE_NAMES) as ColumnRole[];
+import { MAX_FILE_COLUMNS } from '@/domain/limits';
+import type { Table } from '../types';
 
 const SHOWN_LENGTH = 60;
+const SAMPLE_LINES = 200;
+
+const sampleOf = ({ lines, headerAt }: Table) => lines.slice(headerAt + 1, headerAt + 1 + SAMPLE_LINES);
 
 export const columnName = ({ headers }: Table, index: number) =>
   headers[index]?.slice(0, SHOWN_LENGTH) || `Column ${index + 1}`;
 
-export const columnExample = ({ lines }: Table, index: number) =>
-  lines.find(({ cells }) => cells[index])?.cells[index]?.slice(0, SHOWN_LENGTH) ?? '';
+export const columnExample = (table: Table, index: number) =>
+  sampleOf(table)
+    .find(({ cells }) => cells[index]?.trim())
+    ?.cells[index]?.trim()
+    .slice(0, SHOWN_LENGTH) ?? '';
 
-export function columnPlaces({ headers, lines }: Table): number[] {
-  const length = lines.reduce((widest, { cells }) => Math.max(widest, cells.length), headers.length);
-  return Array.from({ length }, (_, index) => index);
+export const lineExample = ({ lines }: Table, index: number) =>
+  lines[index]?.cells.filter(Boolean).join(', ').slice(0, SHOWN_LENGTH) ?? '';
+
+export function columnPlaces(table: Table): number[] {
+  const widest = Math.max(table.headers.length, ...sampleOf(table).map(({ cells }) => cells.length));
+  return Array.from({ length: Math.min(widest, MAX_FILE_COLUMNS) }, (_, index) => index);
 }

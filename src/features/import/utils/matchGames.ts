@@ -1,89 +1,86 @@
-import { MINUTE_MS } from '@/domain/calendar';
 import type { Game } from '@/domain/records';
-import { nameKey } from '@/domain/wording';
-import type { ImportRow } from '../types';
-
-type Described = Pick<
-  ImportRow,
-  'startAt' | 'homeTeam' | 'awayTeam' | 'assignmentLevel' | 'location' | 'externalUid'
->;
-
-const OPEN_TEAM = /^(|t\.?b\.?[acd]\.?)$/;
-
-export const minuteOf = (startAt: string) => Math.floor(Date.parse(startAt) / MINUTE_MS);
-
-function traitsOf({ startAt, homeTeam, awayTeam, assignmentLevel, location, externalUid }: Described) {
-  const names = [homeTeam, awayTeam].map(nameKey).map((name) => (OPEN_TEAM.test(name) ? '' : name));
-  return {
-    uid: externalUid,
-    minute: startAt && minuteOf(startAt),
-    // A game typed with home and away the other way round is still that game.
-    teams: names.sort().join('\n'),
-    teamsKnown: names.every(Boolean),
-    level: nameKey(assignmentLevel),
-    location: nameKey(location),
-  };
-}
-
-type Traits = ReturnType<typeof traitsOf>;
-
-interface Likeness {
-  /** Null when this likeness cannot apply. */
-  keyOf: (traits: Traits) => string | null;
-  /** The same assignment for certain, so a new time or place is a move. */
-  tracked?: boolean;
-}
-
-// Closest first, so that a loose likeness never takes a game that another row matches exactly.
-const LIKENESSES: Likeness[] = [
-  { keyOf: ({ uid, teams, level, minute }) => uid && `${uid}\n${teams}\n${level}\n${minute}`, tracked: true },
-  { keyOf: ({ uid, teams, level }) => uid && `${uid}\n${teams}\n${level}`, tracked: true },
-  { keyOf: ({ minute, teams, level, location }) => `${minute}\n${teams}\n${level}\n${location}` },
-  {
-    keyOf: ({ minute, teams, teamsKnown, location }) => `${minute}\n${teams}\n${teamsKnown ? '' : location}`,
-  },
-  { keyOf: ({ uid }) => uid },
-];
+import type { DatedRow, ImportRow } from '../types';
+import { lastSighting } from './lastSeen';
+import {
+  byUid,
+  firmLikenesses,
+  reissued,
+  SAME_DAY,
+  type GameTraits,
+  type Likeness,
+  type RowTraits,
+} from './likenesses';
+import { traitsOf, type Traits } from './traits';
 
 export interface Match {
   game: Game;
-  tracked: boolean;
+  by: Likeness['by'];
 }
 
-/** Pairs rows with stored games, one to one, through an index for each likeness. */
-export function matchGames(rows: ImportRow[], games: Game[]): Map<ImportRow, Match> {
-  const matches = new Map<ImportRow, Match>();
-  const free = new Map(games.map((game) => [game, traitsOf(game)]));
+type Index = Map<string | number | null, GameTraits[]>;
 
-  function pairUp(group: ImportRow[]) {
-    const waiting = new Map(group.map((row) => [row, traitsOf(row)]));
-    for (const { keyOf, tracked = false } of LIKENESSES) {
-      if (waiting.size === 0) return;
-      const rowsByKey = lastFirstBy(waiting, keyOf);
-      for (const [game, traits] of free) {
-        const row = rowsByKey.get(keyOf(traits) ?? '')?.pop();
-        if (!row) continue;
-        matches.set(row, { game, tracked });
-        waiting.delete(row);
-        free.delete(game);
-      }
+/** Unless both teams are named, the place and level tell games apart. */
+const teamsKey = ({ names, teams, location, level }: Traits) =>
+  names.length === 2 ? teams : `${teams}\n${location}\n${level}`;
+
+function file(index: Index, key: string | number, traits: GameTraits) {
+  const filed = index.get(key);
+  if (filed) filed.push(traits);
+  else index.set(key, [traits]);
+}
+
+function indexesOf(games: Game[]) {
+  const indexes: Record<Likeness['sharing'], Index> = { uid: new Map(), minute: new Map(), teams: new Map() };
+  for (const game of games) {
+    const seen = lastSighting(game);
+    for (const sighting of seen ? [seen, game] : [game]) {
+      const traits = Object.assign(traitsOf(sighting), { game });
+      if (game.externalUid) file(indexes.uid, game.externalUid, traits);
+      file(indexes.minute, traits.minute, traits);
+      file(indexes.teams, teamsKey(traits), traits);
     }
   }
-
-  // A canceled event must not take the game from the live one that replaced it, which would then look new.
-  pairUp(rows.filter(({ objection }) => !objection));
-  pairUp(rows.filter(({ objection, startAt }) => objection && startAt));
-  return matches;
+  return indexes;
 }
 
-function lastFirstBy(rows: Map<ImportRow, Traits>, keyOf: Likeness['keyOf']): Map<string, ImportRow[]> {
-  const groups = new Map<string, ImportRow[]>();
-  for (const [row, traits] of [...rows].reverse()) {
-    const key = keyOf(traits);
-    if (!key) continue;
-    const group = groups.get(key) ?? [];
-    group.push(row);
-    groups.set(key, group);
-  }
-  return groups;
+const keyOf = (traits: RowTraits, sharing: Likeness['sharing']) =>
+  sharing === 'uid' ? traits.row.externalUid : sharing === 'minute' ? traits.minute : teamsKey(traits);
+
+/** Pairs rows with stored games, one to one. */
+export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet<string>, now: number) {
+  const matches = new Map<ImportRow, Match>();
+  if (games.length === 0) return matches;
+  const indexes = indexesOf(games);
+  const taken = new Set<Game>();
+
+  /** Gives the rows that are left. */
+  const pairUp = (group: RowTraits[], likenesses: Likeness[]) =>
+    likenesses.reduce(
+      (waiting, { by, sharing, fits }) =>
+        waiting.filter((traits) => {
+          const candidates = indexes[sharing].get(keyOf(traits, sharing));
+          const game = candidates?.find((other) => !taken.has(other.game) && fits(traits, other))?.game;
+          if (!game) return true;
+          matches.set(traits.row, { game, by });
+          taken.add(game);
+          return false;
+        }),
+      group,
+    );
+
+  const all = rows
+    .map((row) => Object.assign(traitsOf(row), { row }))
+    .filter(
+      (traits) =>
+        indexes.uid.has(traits.row.externalUid) ||
+        indexes.minute.has(traits.minute) ||
+        indexes.teams.has(teamsKey(traits)),
+    );
+  const isLive = ({ row }: RowTraits) => !row.objection && !row.calledOff;
+  // A canceled event must not take the game from the live one that replaced it, which would then look new.
+  const left = [all.filter(isLive), all.filter((traits) => !isLive(traits))].flatMap((group) =>
+    pairUp(group, firmLikenesses(group, ownUids)),
+  );
+  pairUp(left, [reissued(ownUids, now), byUid(ownUids), SAME_DAY]);
+  return matches;
 }

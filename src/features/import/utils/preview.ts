@@ -1,82 +1,134 @@
-import { calendarDateOf, compareDates } from '@/domain/calendar';
-import type { ImportPlan, Move } from '@/domain/changes/imports';
+import { compareDates } from '@/domain/calendar';
+import type { Update } from '@/domain/changes/imports';
 import { MAX_IMPORT_ROWS } from '@/domain/limits';
-import type { Game } from '@/domain/records';
-import { isAhead } from '@/domain/status';
-import { pluralize, joinWithDots, nameKey } from '@/domain/wording';
-import type { ImportRow } from '../types';
-import { matchGames, minuteOf, type Match } from './matchGames';
+import type { Feed, Game, Records } from '@/domain/records';
+import { isAhead, wasPlayed } from '@/domain/status';
+import type { DatedRow, ImportRow } from '../types';
+import { assignersChanges, missingMoney } from './gameChanges';
+import { asLastSeen } from './lastSeen';
+import { matchGames, type Match } from './matchGames';
+import { traitsOf } from './traits';
 
 export interface PreviewLine {
-  /** The row's index in its file. */
-  key: number;
   row: ImportRow;
-  /** Only a new line starts ticked. One that is `waiting` is new, but past the cap. */
-  standing: 'new' | 'waiting' | 'duplicate' | 'changed' | 'questioned' | 'unreadable';
+  /** A `doubtful` line would change a stored game, but may be another game. One `waiting` is past the cap. */
+  standing:
+    'new' | 'changed' | 'doubtful' | 'waiting' | 'duplicate' | 'deleted' | 'questioned' | 'unreadable';
   stored?: Game;
   /** What ticking does instead of adding a game. */
-  move?: Move;
+  update?: Update;
+  /** Makes a duplicate follow this row from now on. */
+  tie?: Update;
 }
 
-const dayOf = (startAt: string) => calendarDateOf(new Date(startAt));
+/** The records besides the games, and the feed if the rows come from one. */
+export type Surroundings = Partial<Pick<Records, 'feeds' | 'payments' | 'adjustments'>> & { feed?: Feed };
 
-/** What a row leaves open does not undo the time or place that the user filled in. */
-function moveOf(game: Game, startAt: string, { timeGiven, location }: ImportRow): Move | undefined {
-  const sameTime = timeGiven
-    ? minuteOf(startAt) === minuteOf(game.startAt)
-    : dayOf(startAt) === dayOf(game.startAt);
-  const samePlace = location === '' || nameKey(location) === nameKey(game.location);
-  if (sameTime && samePlace) return undefined;
+const isDated = (row: ImportRow): row is DatedRow => row.startAt !== null;
+
+/** Two lines with no time may be a doubleheader, so only timed ones can repeat. */
+function withRepeatsMarked(rows: ImportRow[]): ImportRow[] {
+  const firstAt = new Map<string, DatedRow>();
+  const met = new Set<string>();
+  const identity = (row: DatedRow) => {
+    const { minute, teams, names, level, location } = traitsOf(row);
+    return `${minute}\n${teams}\n${level}\n${names.length === 2 ? '' : location}`;
+  };
+  return rows.map((row) => {
+    if (!row.timeGiven || row.objection || row.calledOff || !isDated(row)) return row;
+    const first = firstAt.get(row.startAt);
+    if (!first) {
+      firstAt.set(row.startAt, row);
+      return row;
+    }
+    met.add(identity(first));
+    return met.size < met.add(identity(row)).size ? row : { ...row, objection: 'Repeats an earlier row' };
+  });
+}
+
+function lineMaker(games: Game[], { feed, feeds = [], payments = [], adjustments = [] }: Surroundings) {
+  const importedUids = new Set(feed?.importedUids);
+  const othersUids = new Set(feeds.flatMap(({ id, importedUids: uids }) => (id === feed?.id ? [] : uids)));
+  const heldUids = new Set(feed && games.map(({ externalUid }) => externalUid));
+  let paidGames: Set<string> | undefined;
+  const hasPayments = ({ id }: Game) => (paidGames ??= new Set(payments.map(({ gameId }) => gameId))).has(id);
+  const hasCancellationFee = ({ id }: Game) =>
+    adjustments.some(({ gameId, kind }) => gameId === id && kind === 'cancellation_fee');
+
+  /** A game that another feed keeps up to date must not lose its tie to that feed. */
+  function tieFor(game: Game, row: DatedRow): Partial<Game> | undefined {
+    const uid = game.externalUid;
+    const anothers = othersUids.has(uid ?? '') || (!feed && feeds.length > 0 && game.source === 'feed');
+    if (uid && uid !== row.externalUid && anothers) return undefined;
+    return { externalUid: row.externalUid ?? uid, lastSeen: asLastSeen(row) };
+  }
+
+  const isTied = ({ externalUid, lastSeen }: Game, tie: Partial<Game>) =>
+    externalUid === tie.externalUid &&
+    JSON.stringify(lastSeen) === JSON.stringify(tie.lastSeen) &&
+    (!feed || !externalUid || importedUids.has(externalUid));
+
+  function matchedLine(row: DatedRow, match: Match): PreviewLine {
+    const { game } = match;
+    const tie = tieFor(game, row);
+    const money = missingMoney(game, row, !!row.money && hasPayments(game));
+    const changes = { ...money.fields, ...assignersChanges(match, row, !!tie) };
+    const questioned = !!row.objection && !row.calledOff;
+    if (Object.keys(changes).length === 0 && !money.payment) {
+      const needed = tie && !questioned && match.by !== 'guess' && !isTied(game, tie);
+      return {
+        row,
+        stored: game,
+        standing: 'duplicate',
+        tie: needed ? { id: game.id, fields: tie } : undefined,
+      };
+    }
+    const doubtful =
+      questioned ||
+      (changes.startAt && (match.by === 'guess' || wasPlayed(game.status))) ||
+      (game.status === 'canceled' && changes.status && hasCancellationFee(game));
+    const update = { id: game.id, fields: { ...changes, ...tie }, payment: money.payment };
+    return { row, stored: game, standing: doubtful ? 'doubtful' : 'changed', update };
+  }
+
   return {
-    id: game.id,
-    startAt: sameTime ? game.startAt : startAt,
-    location: samePlace ? game.location : location,
+    ownUids: new Set([...importedUids].filter((uid) => !othersUids.has(uid))),
+    lineFor(row: ImportRow, match: Match | undefined): PreviewLine {
+      if (!isDated(row)) return { row, standing: 'unreadable' };
+      if (match) return matchedLine(row, match);
+      if (row.objection) return { row, standing: 'questioned' };
+      const uid = row.externalUid;
+      return { row, standing: uid && importedUids.has(uid) && !heldUids.has(uid) ? 'deleted' : 'new' };
+    },
   };
 }
 
-function lineFor(key: number, row: ImportRow, match: Match | undefined): PreviewLine {
-  if (row.startAt === null) return { key, row, standing: 'unreadable' };
-  if (!match) return { key, row, standing: row.objection ? 'questioned' : 'new' };
-  const stored = match.game;
-  const move = match.tracked && !row.objection ? moveOf(stored, row.startAt, row) : undefined;
-  if (!move) return { key, row, stored, standing: 'duplicate' };
-  return { key, row, stored, standing: 'changed', move: isAhead(stored.status) ? move : undefined };
-}
+export const startsTicked = ({ standing }: PreviewLine) => standing === 'new' || standing === 'changed';
 
-/** Earliest first, after the rows that cannot be read. */
-export function previewLines(rows: ImportRow[], games: Game[]): PreviewLine[] {
-  const matches = matchGames(rows, games);
-  const lines = rows
-    .map((row, key) => lineFor(key, row, matches.get(row)))
+/** Changes first, then the rows that cannot be read, then the rest; each earliest first. */
+export function previewLines(fileRows: ImportRow[], games: Game[], around: Surroundings = {}): PreviewLine[] {
+  const rows = withRepeatsMarked(fileRows);
+  const { ownUids, lineFor } = lineMaker(games, around);
+  const matches = matchGames(rows.filter(isDated), games, ownUids, Date.now());
+  const byStart = rows
+    .map((row) => lineFor(row, matches.get(row)))
     .sort((a, b) => compareDates(a.row.startAt ?? '', b.row.startAt ?? ''));
-  const pastTheCap = lines.filter(({ standing }) => standing === 'new').slice(MAX_IMPORT_ROWS);
-  for (const line of pastTheCap) line.standing = 'waiting';
+  const lines = byStart.filter(({ update }) => update).concat(byStart.filter(({ update }) => !update));
+  for (const line of lines.filter(startsTicked).slice(MAX_IMPORT_ROWS)) line.standing = 'waiting';
   return lines;
 }
 
-export const startsTicked = ({ standing }: PreviewLine) => standing === 'new';
-
-export function previewSummary(lines: PreviewLine[]): string {
-  function tally(standings: PreviewLine['standing'][], one: string, many = one) {
-    const count = lines.filter(({ standing }) => standings.includes(standing)).length;
-    return count > 0 && pluralize(count, one, many);
-  }
-  return joinWithDots(
-    tally(['new', 'waiting'], 'new'),
-    tally(['duplicate'], 'duplicate', 'duplicates'),
-    tally(['changed'], 'changed'),
-    tally(['questioned'], 'to check'),
-    tally(['unreadable'], 'unreadable'),
+/** Future games that the feed brought in and no longer lists. */
+export function gamesGoneFrom(feed: Feed, lines: PreviewLine[], games: Game[]): Game[] {
+  const gone = new Set<string | null>(feed.importedUids);
+  for (const { row } of lines) gone.delete(row.externalUid);
+  const matched = new Set(lines.map(({ stored }) => stored));
+  const now = Date.now();
+  return games.filter(
+    (game) =>
+      gone.has(game.externalUid) &&
+      !matched.has(game) &&
+      isAhead(game.status) &&
+      Date.parse(game.startAt) > now,
   );
-}
-
-export function changesFor(ticked: PreviewLine[]): Pick<ImportPlan, 'additions' | 'moves'> {
-  return {
-    moves: ticked.flatMap(({ move }) => move ?? []),
-    additions: ticked.flatMap(({ row, move }) => {
-      const { startAt, homeTeam, awayTeam, location, assignmentLevel, notes, externalUid } = row;
-      if (move || startAt === null) return [];
-      return { startAt, homeTeam, awayTeam, location, assignmentLevel, notes, externalUid };
-    }),
-  };
 }
