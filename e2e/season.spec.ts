@@ -62,7 +62,7 @@ test('a new user works a season, from Onboarding to the year’s export', async 
   await field(page, 'Round trip').check();
   await tap(page, 'Save');
   for (const team of ['Bears', 'Foxes', 'Otters', 'Wolves', 'Herons']) {
-    await tap(page, 'Add another', 'Completed');
+    await tap(page, 'Add another');
     await field(page, 'Home team').fill(team);
     await tap(page, 'Save');
   }
@@ -77,13 +77,14 @@ test('a new user works a season, from Onboarding to the year’s export', async 
   );
   await tap(page, 'Import 2 games');
   await page.goto('/');
-  await tap(page, /Needs a status/, 'Set the fee');
+  await tap(page, /^Needs attention/, /Needs a status/, 'Set the fee');
   await field(page, 'Fee').fill('75');
   await tap(
     page,
     'Save',
     'Complete and get paid',
     'Save payment',
+    'Back',
     'Back',
     'Money',
     /^County League/,

@@ -1,0 +1,45 @@
+import { aGame, recordsWith } from '@testing/records';
+import { balancesOf } from '@/domain/balances';
+import { filterGames, isHeading, listingOf, NO_FILTER, openingIndex } from './gameListing';
+
+const on = (month, day, changes) =>
+  aGame({ id: `${month}/${day}`, startAt: new Date(2027, month - 1, day, 18).toISOString(), ...changes });
+const balances = (games) => balancesOf(recordsWith({ games }));
+const nameOf = (entry) => (isHeading(entry) ? `month ${(entry.month % 12) + 1}` : entry.game.id);
+
+test.each([
+  ['Lincoln vs Jefferson', ['matchup']],
+  ['jefferson vs. lincoln', ['matchup']],
+  ['Lincoln @ Jefferson', ['matchup']],
+  ['Lincoln at Jefferson, varsity', ['matchup']],
+  ['St Marys', ['saints']],
+  ["st. mary's", ['saints']],
+  ['soccer game', ['no teams']],
+  ['v', ['matchup']],
+  ['Lincoln vs Central', []],
+])('searching %s finds %j', (search, ids) => {
+  const games = [
+    aGame({ id: 'matchup', assignmentLevel: 'Varsity' }),
+    aGame({ id: 'saints', homeTeam: 'St. Mary’s', awayTeam: 'Central' }),
+    aGame({ id: 'no teams', homeTeam: '', awayTeam: '' }),
+  ];
+  expect(filterGames(balances(games), { ...NO_FILTER, search }).map(nameOf)).toEqual(ids);
+});
+
+const SPRING = [on(5, 2), on(3, 9, { status: 'completed' }), on(3, 20, { status: 'completed' }), on(5, 30)];
+
+test('games run earliest first, under headings that sum what is outstanding', () => {
+  const { entries, headingIndices } = listingOf(balances(SPRING));
+  expect(entries.map(nameOf)).toEqual(['month 3', '3/9', '3/20', 'month 5', '5/2', '5/30']);
+  expect(headingIndices.map((index) => entries[index].monthOutstanding)).toEqual([12_000, 0]);
+});
+
+test.each([
+  ['2027-01-01', '3/9'],
+  ['2027-03-20', '3/20'],
+  ['2027-03-21', '5/2'],
+  ['2027-12-01', '5/30'],
+])('on %s the list opens just above the game of %s', (today, id) => {
+  const { entries } = listingOf(balances(SPRING));
+  expect(nameOf(entries[openingIndex(entries, today) + 1])).toBe(id);
+});
