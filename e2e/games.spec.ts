@@ -83,6 +83,14 @@ test('Needs attention says what is missing, and a fee typed on its row updates e
   await expect(field(page, 'Fee')).toHaveValue('75.00');
 });
 
+test('a double tap on Played marks one game, not the one that slides under it', async ({ page }) => {
+  await openApp(page, recordsWith({ games: [7, 8].map((day) => aGame({ startAt: at(day, 9) })) }));
+  await tap(page, ATTENTION);
+  await button(page, 'Played').first().dblclick({ delay: 80 });
+  await tap(page, 'Back');
+  await expect(marked(page, 'home-earned')).toHaveText('$60.00');
+});
+
 test('with three next games, Home’s first screen has the totals, Needs attention and every way on', async ({
   page,
 }) => {
@@ -120,7 +128,9 @@ test('Games runs in date order, and opens on today under its month among 2,500',
   expect(tops[2] - tops[1]).toBe(122);
   expect((await today.boundingBox()).height).toBe(114);
 
-  const list = await today.evaluateHandle((row) => row.closest('[class*=r-overflowY]'));
+  const list = await today.evaluateHandle(
+    (row) => row.parentElement.parentElement.parentElement.parentElement,
+  );
   await field(page, 'Search games').fill('quarry');
   await expect(marked(page, 'game-row')).toHaveText([/Old Quarry/]);
   await field(page, 'Search games').fill('');

@@ -1,9 +1,19 @@
 // One change to many games. Each says what it left out, so that no game is passed over unseen.
+import { lacksFee } from '../agenda';
+import type { GameBalance } from '../balances';
 import type { Game, Records } from '../records';
 import { canBecome, hasStarted } from '../status';
 import { withGames } from './games';
 
-export type SkipReason = 'completed' | 'postponed' | 'canceled' | 'notStarted' | 'volunteer' | 'noHomeTeam';
+export type SkipReason =
+  | 'completed'
+  | 'postponed'
+  | 'canceled'
+  | 'notStarted'
+  | 'volunteer'
+  | 'noHomeTeam'
+  | 'noFee'
+  | 'nothingOwed';
 
 export interface Outcome {
   records: Records;
@@ -54,3 +64,14 @@ export const withTerms = (records: Records, ids: readonly string[], terms: Terms
 
     return fee === game.fee && payer === game.payer ? game : { ...game, fee, payer };
   });
+
+/** Those of the chosen games that one payment can go to. */
+export function payableAmong(chosen: GameBalance[]) {
+  const ids: string[] = [];
+  const skipped: Outcome['skipped'] = [];
+  for (const { game, balance } of chosen) {
+    if (balance > 0) ids.push(game.id);
+    else skipped.push({ game, reason: lacksFee(game) ? 'noFee' : 'nothingOwed' });
+  }
+  return { ids, skipped };
+}

@@ -11,6 +11,8 @@ const REASONS: Record<SkipReason, (count: number) => string> = {
   notStarted: (count) => `Skipped ${count} not started yet`,
   volunteer: (count) => `Skipped the fee of ${count} marked volunteer`,
   noHomeTeam: (count) => `Skipped the payer of ${count} with no home team`,
+  noFee: (count) => `Skipped ${count} with no fee`,
+  nothingOwed: (count) => `Skipped ${count} with nothing left to pay`,
 };
 
 /** Follows `headline` with a sentence for each reason, which names the first games and counts the rest. */

@@ -105,3 +105,28 @@ test('Delete says what goes with the games, and one Undo brings it all back', as
   await tap('Undo');
   expect(stored()).toEqual(records);
 });
+
+test('Record payment pays and completes the ticked games of several payers, and names the rest', async () => {
+  const games = [
+    past('Owls', { payer: 'Metro' }),
+    past('Bears', { payer: 'County', status: 'completed' }),
+    past('Foxes', { fee: 0 }),
+    past('Herons', { status: 'completed' }),
+  ];
+  const records = recordsWith({ games, payments: [aPayment(games[3], 6000)] });
+  await launch(records);
+  await tap('Games', 'Select', 'Select all', 'Record payment', 'Cancel');
+  expect(screen.getByText('4 selected')).toBeOnTheScreen();
+  await tap('Record payment');
+  expect(
+    screen.getByText(
+      '2 games to pay. Skipped 1 with no fee: Foxes vs Lincoln. Skipped 1 with nothing left to pay: Herons vs Lincoln.',
+    ),
+  ).toBeOnTheScreen();
+  await tap('Save payment');
+  expect(stored().payments.map(({ amount }) => amount)).toEqual([6000, 6000, 6000]);
+  expect(statuses()).toEqual(['completed', 'completed', 'scheduled', 'completed']);
+  expect(screen.queryByText(/selected$/)).toBeNull();
+  await tap('Undo');
+  expect(stored()).toEqual(records);
+});

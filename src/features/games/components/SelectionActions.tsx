@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { GameBalance } from '@/domain/balances';
+import { payableAmong } from '@/domain/changes/manyGames';
+import { describeOutcome } from '@/domain/changes/outcomeWording';
+import { pluralize } from '@/domain/wording';
 import { useFreeLimitGate } from '@/features/subscription';
+import { showToast } from '@/shared/components/feedback/toastStore';
 import { Button } from '@/shared/components/ui/Button';
 import { useAfterReturning } from '@/shared/components/forms/useAfterReturning';
 import { markGamesPlayed } from '@/state/actions/games';
@@ -31,11 +35,15 @@ export function SelectionActions({ chosen, onDone }: Props) {
     });
 
   function recordPayment() {
+    const payable = payableAmong(chosen);
+    if (payable.skipped.length > 0)
+      showToast(describeOutcome(`${pluralize(payable.ids.length, 'game')} to pay`, payable));
+    if (payable.ids.length === 0) return;
     const { payments } = currentRecords();
     afterReturning(() => {
       if (currentRecords().payments !== payments) onDone();
     });
-    navigation.navigate('RecordPayment', { gameIds: ids.join(',') });
+    navigation.navigate('RecordPayment', { gameIds: payable.ids.join(',') });
   }
 
   return (

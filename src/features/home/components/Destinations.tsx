@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/shared/components/ui/Icon';
+import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 
 const PAIRS = [
@@ -25,7 +26,7 @@ export function Destinations() {
       {PAIRS.map((pair) => (
         <View key={pair[0].route} className="shrink grow flex-row gap-2 web:min-w-min" style={{ flexBasis }}>
           {pair.map(({ route, title, icon }) => (
-            <Pressable
+            <Tappable
               key={route}
               role="button"
               onPress={() => navigation.navigate(route)}
@@ -35,7 +36,7 @@ export function Destinations() {
               <Text variant="caption" className="my-auto text-center">
                 {title}
               </Text>
-            </Pressable>
+            </Tappable>
           ))}
         </View>
       ))}

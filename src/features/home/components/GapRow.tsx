@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Gap } from '@/domain/agenda';
 import { gameTitle, joinWithDots } from '@/domain/wording';
+import { Tappable } from '@/shared/components/ui/Tappable';
 import { Text } from '@/shared/components/ui/Text';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
@@ -22,7 +23,7 @@ export function GapRow({ gap: { gameBalance, missing }, children }: { gap: Gap; 
       testID="game-row"
       className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-xl bg-card p-3"
     >
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
         className="shrink grow gap-0.5 active:opacity-80"
@@ -37,7 +38,7 @@ export function GapRow({ gap: { gameBalance, missing }, children }: { gap: Gap; 
         <Text variant="caption" tone="yellow">
           {joinWithDots(NEEDS[missing], due > 0 && money(due))}
         </Text>
-      </Pressable>
+      </Tappable>
       {children}
     </View>
   );

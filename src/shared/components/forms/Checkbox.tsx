@@ -1,6 +1,7 @@
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Captions, type Lines } from '../ui/Captions';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import type { FieldProps } from './Field';
 
@@ -9,7 +10,7 @@ interface Props extends Pick<FieldProps<boolean>, 'label' | 'value' | 'onChange'
   disabled?: boolean;
 }
 
-/** The props that make a Pressable a checkbox. */
+/** The props that make a Tappable a checkbox. */
 export function checkboxRole(checked: boolean, toggle: () => void, disabled?: boolean) {
   // react-native-web presses only buttons with the space bar.
   const toggleOnSpace = (event: Pick<KeyboardEvent, 'key' | 'preventDefault'>) => {
@@ -21,14 +22,14 @@ export function checkboxRole(checked: boolean, toggle: () => void, disabled?: bo
     role: 'checkbox' as const,
     'aria-checked': checked,
     disabled,
-    onPress: () => toggle(),
+    onPress: toggle,
     ...(Platform.OS === 'web' ? { onKeyDown: toggleOnSpace } : null),
   };
 }
 
 export function Checkbox({ label, value, onChange, details = [], disabled }: Props) {
   return (
-    <Pressable
+    <Tappable
       {...checkboxRole(value, () => onChange(!value), disabled)}
       aria-label={label}
       accessibilityHint={details.filter(Boolean).join('. ')}
@@ -43,6 +44,6 @@ export function Checkbox({ label, value, onChange, details = [], disabled }: Pro
         <Text variant="rowTitle">{label}</Text>
         <Captions lines={details} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }

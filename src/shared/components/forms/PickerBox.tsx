@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { Field, inputBox, type FieldProps } from './Field';
 
@@ -12,17 +12,17 @@ interface Props extends Omit<FieldProps<unknown>, 'value' | 'onChange'> {
 export function PickerBox({ shown, onPress, ...field }: Props) {
   return (
     <Field {...field}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={`${field.label}: ${shown}`}
-        onPress={() => onPress()}
+        onPress={onPress}
         className={`${inputBox(field.error)} flex-row items-center gap-2 py-2 active:opacity-80`}
       >
         <Text variant="rowTitle" className="flex-1">
           {shown}
         </Text>
         <Icon name="chevron-down" size={16} />
-      </Pressable>
+      </Tappable>
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { GameBalance } from '@/domain/balances';
 import { dayOfMonthOf, yearOf } from '@/domain/calendar';
 import type { Game } from '@/domain/records';
@@ -10,6 +10,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { formatShortMonth, formatTime } from '../../utils/formatDate';
 import { checkboxRole } from '../forms/Checkbox';
 import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { formatWeekday, rowDetails } from './rowWording';
 import { SportIcon } from './SportIcon';
@@ -85,7 +86,7 @@ export const GameRow = memo(function GameRow({ gameBalance, showsYear, brief, ti
   );
 
   return (
-    <Pressable
+    <Tappable
       {...behaviour}
       testID="game-row"
       className={`flex-row items-center rounded-xl pl-3.5 pr-2 active:bg-raised ${brief ? 'py-2.5' : 'py-3.5'} ${
@@ -104,6 +105,6 @@ export const GameRow = memo(function GameRow({ gameBalance, showsYear, brief, ti
       </View>
       <View className="ml-3 mr-2 h-14 w-px bg-raised" />
       <Start startMs={startMs} showsYear={showsYear} />
-    </Pressable>
+    </Tappable>
   );
 });
