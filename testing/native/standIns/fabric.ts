@@ -85,10 +85,17 @@ export const measuring = {
   measureLayout: (view: View, _from: View, _fail: unknown, answer: () => void) => measure(view, answer),
 };
 
+function dispatchCommand(view: View, command: string, [x, y]: unknown[]) {
+  if (command !== 'scrollTo') return;
+  const contentSize = { width: SCREEN.width, height: view.filled };
+  later(() => emit(view, 'topScroll', { contentOffset: { x, y }, contentSize, layoutMeasurement: SCREEN }));
+}
+
 export const fabric = quiet({
   ...measuring,
   createNode,
   appendChild,
+  dispatchCommand,
   cloneNodeWithNewProps: withProps,
   cloneNodeWithNewChildren: emptied,
   cloneNodeWithNewChildrenAndProps: (view: View, changes: Props) => emptied(withProps(view, changes)),
