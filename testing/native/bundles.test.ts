@@ -13,6 +13,7 @@ process.env.TZ = TIME_ZONE;
 
 const FEED_URL = 'https://league.example/games.ics';
 const GAME = { testId: 'game-row' };
+const CONFIRM = { testId: 'import-confirm' };
 const NEW_DEVICE = { storage: {}, files: {} };
 const deviceWith = (records) => ({ storage: storedEntries(records), files: {} });
 const played = (changes = {}) => aGame({ status: 'completed', startAt: daysFromNow(0), ...changes });
@@ -91,11 +92,11 @@ function flows(platform, engine) {
     const { records } = await launch(deviceWith(recordsWith()), [
       tap('Import'),
       ['type', 'Feed URL', FEED_URL],
-      ...taps('Add feed', /^Import \d/),
+      ...taps('Add feed', CONFIRM),
       ['goHome'],
       ...taps('Import', 'Choose a file'),
       ['pickFile', 'Date,Time,Home,Away,Location\n2027-05-01,7:00 PM,Hawks,Owls,Café Field\n'],
-      tap(/^Import \d/),
+      tap(CONFIRM),
     ]);
     assert.deepEqual(
       records.games.map(({ source, location }) => `${source}: ${location}`),

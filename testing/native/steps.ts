@@ -2,7 +2,7 @@
 import { pass, realNow } from './standIns/eventLoop';
 import { emit } from './standIns/fabric';
 import { dialogs, job, onAndroid, outcome } from './standIns/world';
-import { find, isInput, isText, query, textOf, viewsInFront, type Target } from './views';
+import { controlIn, find, isInput, isText, query, textOf, viewsInFront, type Target } from './views';
 
 const PAUSE_MS = 1000;
 const ROOT_KEY = 'officiating:root';
@@ -29,7 +29,7 @@ function wheel() {
 /** Each finds what it acts on, and returns the act itself, so that a timing leaves the search out. */
 const ACTS = {
   tap(target: Target) {
-    const view = find(target);
+    const view = controlIn(find(target));
     const touch = { identifier: 0, target: view.family.tag, pageX: 1, pageY: 1, timestamp: Date.now() };
     return () => {
       emit(view, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] });

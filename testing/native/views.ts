@@ -33,6 +33,9 @@ export const isInput = ({ family }: View) => family.name.includes('TextInput');
 export const isControl = ({ props }: View) =>
   ['button', 'checkbox', 'radio', 'switch', 'tab'].includes(String(props.role ?? props.accessibilityRole));
 
+/** A testID can be on a view around the control. */
+export const controlIn = (view: View) => viewsIn(view).find(isControl) ?? view;
+
 function matches(view: View, target: Target, isKind: (view: View) => boolean) {
   if (typeof target === 'object' && 'testId' in target) return view.props.testID === target.testId;
   if (!isKind(view)) return false;
