@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { TONES, type Tone } from '../../styles/theme';
 
 const VARIANTS = {
@@ -29,7 +29,8 @@ export function Text({ variant = 'body', tone = 'white', tabular, className = ''
   return (
     <NativeText
       className={`${VARIANTS[variant]} ${TONES[tone].text} ${className}`}
-      style={tabular ? [TABULAR, style] : style}
+      // Never an array: on web NativeWind pushes the classes into it, and a memoized one keeps old colours.
+      style={StyleSheet.flatten([tabular && TABULAR, style])}
       {...props}
     />
   );
