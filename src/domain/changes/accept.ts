@@ -49,7 +49,9 @@ export function withGameRules(before: Records, proposed: Records, now: Date): Re
     if (game === saved) return;
     if (saved) checkStatusChange(saved, game);
     if (saved?.status === 'canceled' && game.status !== 'canceled') reinstated.add(game.id);
-    if (saved && saved.startAt !== game.startAt && isInstant(game.startAt)) {
+    // The trip to a game that was begun, and is to be resumed, has been driven.
+    const resumes = saved?.status === 'suspended' && game.status === 'scheduled';
+    if (saved && !resumes && saved.startAt !== game.startAt && isInstant(game.startAt)) {
       const [from, to] = [dayOf(saved), dayOf(game)];
       if (from !== to) moves.set(game.id, { from, to });
     }

@@ -159,6 +159,11 @@ describe('a game that moves', () => {
     expect(rescheduled.mileage[0].date).toBe('2027-02-01');
   });
 
+  test('to be resumed leaves the trip that was driven', () => {
+    const suspended = recordsWith({ games: [{ ...game, status: 'suspended' }, other], mileage });
+    expect(withGame(suspended, { ...game, startAt: daysFromNow(400) }).mileage).toBe(mileage);
+  });
+
   test('within its day leaves the trips unsaved', () =>
     expect(withGame(records, { ...game, startAt: at('2026-12-31', '00:30') }).mileage).toBe(mileage));
 });
