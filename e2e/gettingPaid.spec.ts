@@ -114,6 +114,7 @@ test('a net deposit for all of a payer’s games is 5 taps', async ({ page }) =>
   await expect(marked(page, 'remaining-balance')).toHaveText('$42.00');
   await tap(page, 'Deduction');
   await expect(marked(page, 'remaining-balance')).toHaveText('$0.00');
+  await expect(marked(page, 'remaining-balance')).toHaveCSS('color', 'rgb(50, 215, 75)');
   await tap(page, 'Save payment');
   await expect(words(page, /^Paid up$/)).toBeVisible();
   expect(await taps()).toBe(5);
@@ -197,10 +198,24 @@ test('a drag, and the browser’s Back, ask before a typed amount is dropped', a
   await marked(page, 'game-row').click();
   await tap(page, 'Add payment');
   await field(page, 'Amount').fill('25');
-  await marked(page, 'sheet-handle').dragTo(marked(page, 'remaining-balance'));
+  await marked(page, 'sheet-handle').dragTo(field(page, 'Note'));
   await tap(page, 'Keep editing');
   await page.goBack();
   await tap(page, 'Keep editing');
   await tap(page, 'Save payment');
   await expect(marked(page, 'game-balance')).toHaveText('$35.00');
+});
+
+test('tapping a bar gives its month’s figure', async ({ page }) => {
+  const year = new Date().getFullYear();
+  const games = [2, 9].map((month) =>
+    aGame({ status: 'completed', fee: month * 1000, startAt: new Date(year, month, 9).toISOString() }),
+  );
+  await openApp(page, recordsWith({ games }));
+  await tap(page, 'Money');
+  const march = page.getByRole('img', { name: /March/ }).getByText('M').first();
+  await march.scrollIntoViewIfNeeded();
+  const { x, y, width } = await march.boundingBox();
+  await page.mouse.click(x + width / 2, y - 10);
+  await expect(words(page, `March ${year}: $20.00`)).toBeVisible();
 });

@@ -42,6 +42,7 @@ export const TOUR: Record<string, Tap[]> = {
   Performance: ['Performance'],
   'Review detail': ['Performance', REVIEW],
   'Review editor': ['Performance', REVIEW, 'Edit'],
+  'Delete review': ['Performance', REVIEW, 'Delete review'],
   Crew: ['Crew'],
   'Crew detail': ['Crew', /^Partner 1\b/],
   'Crew editor': ['Crew', 'Add crew member'],
@@ -50,6 +51,7 @@ export const TOUR: Record<string, Tap[]> = {
   Export: ['Settings', 'Export CSV'],
   'Delete all data': ['Settings', 'Delete all data'],
   Paywall: ['Settings', /^Subscription/],
+  'Plan switch': ['Settings', /^Subscription/, /^Monthly/],
 };
 
 export const targetOf = (page: Page, tap: Tap) =>

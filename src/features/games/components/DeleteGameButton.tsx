@@ -5,6 +5,7 @@ import { pluralize } from '@/domain/wording';
 import { useShrinkingReceipts } from '@/features/payments';
 import { DeleteButton } from '@/shared/components/feedback/DeleteButton';
 import { useMoney } from '@/shared/hooks/useMoney';
+import { formatMiles } from '@/shared/utils/formatMiles';
 import { deleteGame } from '@/state/actions/games';
 import { useRecords } from '@/state/recordsStore';
 
@@ -21,7 +22,7 @@ export function DeleteGameButton({
   const lost = [
     due > 0 && `its ${money(due)} fee`,
     payments.length > 0 && `${money(paid)} in ${pluralize(payments.length, 'payment')}`,
-    trips.length > 0 && pluralize(milesDriven(trips), 'mile'),
+    trips.length > 0 && formatMiles(milesDriven(trips)),
     reviewed && 'your review',
   ].filter(Boolean);
 

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import type { Totals } from '@/domain/totals';
 import { AmountTile } from '@/shared/components/ui/AmountTile';
 import { Card } from '@/shared/components/ui/Card';
 import { Fact } from '@/shared/components/ui/Fact';
+import { Rise } from '@/shared/components/ui/Rise';
 import { Total } from '@/shared/components/ui/Total';
 import { useMoney } from '@/shared/hooks/useMoney';
 
@@ -10,7 +10,7 @@ export function SeasonTotals({ totals: { earned, paid, outstanding, upcoming } }
   const money = useMoney();
   return (
     <>
-      <View className="flex-row gap-3">
+      <Rise className="flex-row gap-3">
         <AmountTile label="Earned" icon="trending-up-outline" cents={earned} testID="money-earned" />
         <AmountTile
           label="Paid"
@@ -19,11 +19,13 @@ export function SeasonTotals({ totals: { earned, paid, outstanding, upcoming } }
           tone={paid > 0 ? 'green' : 'white'}
           testID="money-paid"
         />
-      </View>
-      <Card>
-        <Total name="Outstanding" cents={outstanding} tone="yellow" testID="money-outstanding" />
-        {upcoming > 0 && <Fact name="Upcoming fees, not owed yet" value={money(upcoming)} tone="muted" />}
-      </Card>
+      </Rise>
+      <Rise order={1}>
+        <Card>
+          <Total name="Outstanding" cents={outstanding} tone="yellow" testID="money-outstanding" />
+          {upcoming > 0 && <Fact name="Upcoming fees, not owed yet" value={money(upcoming)} tone="muted" />}
+        </Card>
+      </Rise>
     </>
   );
 }

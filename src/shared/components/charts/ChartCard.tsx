@@ -30,10 +30,12 @@ interface Props {
   /** The chart's figures in words, for those who cannot see it. */
   description: string;
   caption: string;
+  /** Lies over the plot, to take taps. */
+  overlay?: ReactNode;
   children: (charts: typeof Charts, look: ReturnType<typeof chartProps>) => ReactNode;
 }
 
-export function ChartCard({ title, description, caption, children }: Props) {
+export function ChartCard({ title, description, caption, overlay, children }: Props) {
   const look = chartProps(useColumnWidth() - 32 - AXIS_WIDTH);
   return (
     <Card>
@@ -41,13 +43,24 @@ export function ChartCard({ title, description, caption, children }: Props) {
       <View className="h-40 overflow-hidden">
         <WhenLoaded part={chartLibrary}>
           {(charts) => (
-            <View accessible role="img" aria-label={description} className="pointer-events-none">
-              {children(charts, look)}
-            </View>
+            <>
+              <View accessible role="img" aria-label={description} className="pointer-events-none">
+                {children(charts, look)}
+              </View>
+              {overlay && (
+                <View
+                  aria-hidden
+                  className="absolute inset-y-0 right-0 flex-row"
+                  style={{ width: look.width }}
+                >
+                  {overlay}
+                </View>
+              )}
+            </>
           )}
         </WhenLoaded>
       </View>
-      <Text variant="caption" tone="muted">
+      <Text variant="label" tone="muted" aria-live="polite">
         {caption}
       </Text>
     </Card>

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useMoney } from '../../hooks/useMoney';
 import type { Tone } from '../../styles/theme';
 import { FittedFigure } from './FittedFigure';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -47,8 +48,8 @@ export function AmountTile({ label, cents, icon, tone, testID, onPress }: Props)
   );
   if (!onPress) return <View className={SURFACE}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${SURFACE} active:bg-raised`}>
+    <Tappable role="button" onPress={onPress} className={`${SURFACE} active:bg-raised`}>
       {content}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { chosenState } from './Chip';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -14,10 +15,10 @@ interface Props {
 
 export function ChoiceRow({ title, onPress, detail, icon, chosen }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       {...(chosen === undefined ? null : chosenState(chosen))}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-[54px] flex-row items-center gap-3 rounded-2xl border p-3.5 active:opacity-80 ${
         chosen ? 'border-lime bg-lime/10' : 'border-raised bg-raised'
       }`}
@@ -34,6 +35,6 @@ export function ChoiceRow({ title, onPress, detail, icon, chosen }: Props) {
         )}
       </View>
       {chosen && <Icon name="checkmark-circle" tone="lime" />}
-    </Pressable>
+    </Tappable>
   );
 }

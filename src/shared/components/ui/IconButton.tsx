@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 interface Props {
   label: string;
@@ -7,20 +7,22 @@ interface Props {
   onPress: () => void;
   disabled?: boolean;
   outlined?: boolean;
+  repeats?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, disabled, outlined }: Props) {
+export function IconButton({ label, icon, onPress, disabled, outlined, repeats }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full ${
         outlined ? 'border border-raised bg-card' : ''
       } ${disabled ? 'opacity-25' : 'active:opacity-80'}`}
     >
       <Icon name={icon} size={20} tone="white" />
-    </Pressable>
+    </Tappable>
   );
 }

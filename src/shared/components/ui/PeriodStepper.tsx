@@ -13,7 +13,7 @@ interface Props {
 export function PeriodStepper({ period, title, caption, onStep }: Props) {
   return (
     <View className="flex-row items-center rounded-xl border border-raised bg-card p-1.5">
-      <IconButton label={`Previous ${period}`} icon="chevron-back" onPress={() => onStep(-1)} />
+      <IconButton repeats label={`Previous ${period}`} icon="chevron-back" onPress={() => onStep(-1)} />
       <View className="flex-1" aria-live="polite">
         <Text variant="strong" className="text-center uppercase tracking-[1.2px]">
           {title}
@@ -22,7 +22,7 @@ export function PeriodStepper({ period, title, caption, onStep }: Props) {
           {caption}
         </Text>
       </View>
-      <IconButton label={`Next ${period}`} icon="chevron-forward" onPress={() => onStep(1)} />
+      <IconButton repeats label={`Next ${period}`} icon="chevron-forward" onPress={() => onStep(1)} />
     </View>
   );
 }
