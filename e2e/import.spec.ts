@@ -39,7 +39,9 @@ test('acceptance 9: of three events one is a duplicate, and two scheduled games 
   await expect(page.getByRole('checkbox', { name: 'Jefferson vs Lincoln' })).not.toBeChecked();
   await button(page, 'Add 2').dblclick();
   const arrived = { status: 'scheduled', fee: 0 };
-  await expect.poll(async () => (await storedIn(page)).games).toMatchObject([knownGame, arrived, arrived]);
+  await expect
+    .poll(async () => (await storedIn(page)).games)
+    .toMatchObject([{ id: knownGame.id, fee: 6000 }, arrived, arrived]);
 });
 
 test('acceptance 10: a refresh offline says so, changes no games and can be retried', async ({

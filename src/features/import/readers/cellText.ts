@@ -16,7 +16,8 @@ type Words<Meaning> = [RegExp, Meaning][];
 const meaningOf = <Meaning>(words: Words<Meaning>, text: string) =>
   words.find(([pattern]) => pattern.test(text))?.[1];
 
-const YES = /^(yes|y|x|true|1|paid( in full)?|pd|received|[✓✔☑✅]\uFE0F?)$/i;
+// A spreadsheet may format the flag 1 as 1.00.
+const YES = /^(yes|y|x|true|1([.,]0+)?|paid( in full)?|pd|received|[✓✔☑✅]\uFE0F?)$/i;
 const NOTHING = /^(|no|n|false|0|none|n\/?a|\$? ?[-–—]+|unpaid|not (paid|yet)|pending|owed|due|☐)$/i;
 
 export const isYes = (text: string) => YES.test(text);
@@ -93,7 +94,9 @@ export function readPaidCell(text: string, context: CellContext): PaidCell {
     return { whole: true, when: text };
   if (/^[a-z ]+$/i.test(text) && !/\b(no|not|due|owed|pending)\b/i.test(text) && readMethod(text))
     return { whole: true, how: text };
-  return amount;
+  return /[a-z]/i.test(text)
+    ? { problem: `${context.header || 'Paid'} is ${quoted(text)}. Write an amount, yes or no.` }
+    : amount;
 }
 
 const STATUSES: Words<GameStatus> = [
@@ -116,4 +119,4 @@ const SPORTS: Words<SportCode> = [
   [/\blax\b/i, 'lacrosse'],
 ];
 
-export const readSportCell = (text: string) => ({ text, sport: meaningOf(SPORTS, text) });
+export const readSportCell = (text: string) => ({ text, sport: meaningOf(SPORTS, text.normalize('NFKC')) });

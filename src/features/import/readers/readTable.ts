@@ -17,8 +17,15 @@ function parsed(text: string, delimiter: string, preview = 0) {
   const { data, errors } = parse<string[]>(text, { delimiter, preview, newline: '\n' });
   const lines: TableLine[] = [];
   for (const cells of data) if (cells.some(hasText)) lines.push({ cells });
-  return { lines, brokenQuotes: errors.some(({ type }) => type === 'Quotes') };
+  return { lines, strayQuotes: errors.filter(({ type }) => type === 'Quotes').length };
 }
+
+/** For when a stray quote would swallow the lines after it. */
+const linesAlone = (text: string, delimiter: string, limit?: number) =>
+  text.split('\n', limit).flatMap((line) => {
+    const { lines, strayQuotes } = parsed(line, delimiter);
+    return lines.map(({ cells }): TableLine => ({ cells, brokenQuotes: strayQuotes > 0 }));
+  });
 
 /**
  * The header is the line that names the most columns; one name could be chance, so it takes two. It holds no
@@ -47,30 +54,29 @@ function findHeader(lines: TableLine[]): { headerAt: number; score: number } {
   return { headerAt, score: 1 - 1 / filledCount(top[firstGame] ?? []) };
 }
 
-/** Not papaparse's own guess, which title rows mislead. */
-function bestDelimiter(text: string): string {
+/** Reads the top of the text each way. Not by papaparse's own guess, which title rows mislead. */
+function likeliestLayout(text: string, declared: string | undefined) {
   const top = text.slice(0, TOP_CHARACTERS);
-  const present = DELIMITERS.filter((delimiter) => top.includes(delimiter));
-  if (present.length < 2) return present[0] ?? ',';
-  return present
-    .map((delimiter) => ({ delimiter, ...findHeader(parsed(top, delimiter, TOP_LINES * 2).lines) }))
-    .reduce((best, next) => (next.score > best.score ? next : best)).delimiter;
+  const present = DELIMITERS.filter((delimiter) => delimiter === ',' || top.includes(delimiter));
+  return (declared ? [declared] : present)
+    .map((delimiter) => {
+      const { lines, strayQuotes } = parsed(top, delimiter, TOP_LINES * 4);
+      const { score } = findHeader(strayQuotes > 0 ? linesAlone(top, delimiter, TOP_LINES * 4) : lines);
+      return { delimiter, strayQuotes, score };
+    })
+    .reduce((best, next) => (next.score > best.score ? next : best));
 }
 
 function linesOf(fileText: string): TableLine[] {
   const declared = DECLARED_DELIMITER.exec(fileText.slice(0, 200));
-  const body = fileText.slice(declared?.[0].length);
+  const body = fileText.slice(declared?.[0].length).replace(/^\n+/, '');
   // papaparse takes a quote for plain text when a space comes before it.
   const text = body.includes(' "') ? body.replace(/([,;\t|]) +"(?!")/g, '$1"') : body;
-  const delimiter = declared?.[1] ?? bestDelimiter(text);
-  const whole = parsed(text, delimiter);
-  if (!whole.brokenQuotes) return whole.lines;
-
-  // One stray quote swallows the lines after it, so each line is read alone.
-  return text.split('\n').flatMap((line) => {
-    const { lines, brokenQuotes } = parsed(line, delimiter);
-    return lines.map(({ cells }) => ({ cells, brokenQuotes }));
-  });
+  const { delimiter, strayQuotes, score } = likeliestLayout(text, declared?.[1]);
+  if (score === 0) throw new Refusal(NO_SCHEDULE);
+  // Cutting the top off may itself leave one quote open.
+  const whole = strayQuotes > 1 ? undefined : parsed(text, delimiter);
+  return whole?.strayQuotes === 0 ? whole.lines : linesAlone(text, delimiter);
 }
 
 /** The table that these lines make under the given header. */
@@ -90,7 +96,5 @@ export function tableOf(lines: TableLine[], headerAt: number): Table {
 
 export function readTable(text: string): Table {
   const lines = linesOf(withinLimits(text));
-  const { headerAt, score } = findHeader(lines);
-  if (score === 0) throw new Refusal(NO_SCHEDULE);
-  return tableOf(lines, headerAt);
+  return tableOf(lines, findHeader(lines).headerAt);
 }

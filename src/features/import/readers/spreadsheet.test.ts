@@ -51,7 +51,7 @@ test('with the switch off games arrive scheduled, with their sport and no money'
 });
 
 test.each([
-  ...['yes', 'Y', 'x', 'TRUE', '1', 'Paid', '✓', 'cash', '4/20/2025'].map((cell) => [cell, 4550]),
+  ...['yes', 'Y', 'x', 'TRUE', '1', '1.0', 'Paid', '✓', 'cash', '4/20/2025'].map((cell) => [cell, 4550]),
   ...['', 'no', 'FALSE', '0', 'Unpaid', '$0.00', '-'].map((cell) => [cell, undefined]),
   ['$1.00', 100],
   ['20,5', 2050],

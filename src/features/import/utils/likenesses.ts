@@ -55,7 +55,7 @@ export const byUid = (ownUids: OwnUids): Likeness => ({
     const uid = a.row.externalUid ?? '';
     if (!COUNTER.test(uid) || ownUids.has(uid)) return true;
     if (Math.abs(a.minute - b.minute) > SEASON_MINUTES) return false;
-    if (sharesTeam(a, b)) return true;
+    if (sharesTeam(a, b)) return a.teams === b.teams || a.names.length !== b.names.length || sameDay(a, b);
     return samePlace(a, b) && (sameDay(a, b) || (b.names.length === 0 && a.level === b.level));
   },
 });

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@/domain/calendar';
 import type { Game } from '@/domain/records';
 import type { DatedRow, ImportRow } from '../types';
 import { lastSighting } from './lastSeen';
@@ -46,6 +47,9 @@ function indexesOf(games: Game[]) {
 const keyOf = (traits: RowTraits, sharing: Likeness['sharing']) =>
   sharing === 'uid' ? traits.row.externalUid : sharing === 'minute' ? traits.minute : teamsKey(traits);
 
+const dayNumber = (instant: number) => Math.floor(instant / DAY_MS);
+const daysAround = (instant: number) => [-1, 0, 1].map((offset) => dayNumber(instant) + offset);
+
 /** Pairs rows with stored games, one to one. */
 export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet<string>, now: number) {
   const matches = new Map<ImportRow, Match>();
@@ -68,14 +72,13 @@ export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet
       group,
     );
 
-  const all = rows
-    .map((row) => Object.assign(traitsOf(row), { row }))
-    .filter(
-      (traits) =>
-        indexes.uid.has(traits.row.externalUid) ||
-        indexes.minute.has(traits.minute) ||
-        indexes.teams.has(teamsKey(traits)),
-    );
+  // Most rows of a long file are nowhere near a stored game, and need no closer look.
+  const days = new Set(
+    [...indexes.minute.keys()].flatMap((minute) => daysAround(Number(minute) * MINUTE_MS)),
+  );
+  const mayMatch = ({ startAt, externalUid }: DatedRow) =>
+    ownUids.size > 0 || indexes.uid.has(externalUid) || days.has(dayNumber(Date.parse(startAt)));
+  const all = rows.filter(mayMatch).map((row) => Object.assign(traitsOf(row), { row }));
   const isLive = ({ row }: RowTraits) => !row.objection && !row.calledOff;
   // A canceled event must not take the game from the live one that replaced it, which would then look new.
   const left = [all.filter(isLive), all.filter((traits) => !isLive(traits))].flatMap((group) =>

@@ -7,7 +7,8 @@ import type { DatedRow, ImportRow } from '../types';
 import { assignersChanges, missingMoney } from './gameChanges';
 import { asLastSeen } from './lastSeen';
 import { matchGames, type Match } from './matchGames';
-import { traitsOf } from './traits';
+import { withRepeatsMarked } from './repeats';
+import { isDated } from './traits';
 
 export interface PreviewLine {
   row: ImportRow;
@@ -23,28 +24,6 @@ export interface PreviewLine {
 
 /** The records besides the games, and the feed if the rows come from one. */
 export type Surroundings = Partial<Pick<Records, 'feeds' | 'payments' | 'adjustments'>> & { feed?: Feed };
-
-const isDated = (row: ImportRow): row is DatedRow => row.startAt !== null;
-
-/** Two lines with no time may be a doubleheader, so only timed ones can repeat. */
-function withRepeatsMarked(rows: ImportRow[]): ImportRow[] {
-  const firstAt = new Map<string, DatedRow>();
-  const met = new Set<string>();
-  const identity = (row: DatedRow) => {
-    const { minute, teams, names, level, location } = traitsOf(row);
-    return `${minute}\n${teams}\n${level}\n${names.length === 2 ? '' : location}`;
-  };
-  return rows.map((row) => {
-    if (!row.timeGiven || row.objection || row.calledOff || !isDated(row)) return row;
-    const first = firstAt.get(row.startAt);
-    if (!first) {
-      firstAt.set(row.startAt, row);
-      return row;
-    }
-    met.add(identity(first));
-    return met.size < met.add(identity(row)).size ? row : { ...row, objection: 'Repeats an earlier row' };
-  });
-}
 
 function lineMaker(games: Game[], { feed, feeds = [], payments = [], adjustments = [] }: Surroundings) {
   const importedUids = new Set(feed?.importedUids);
@@ -105,14 +84,18 @@ function lineMaker(games: Game[], { feed, feeds = [], payments = [], adjustments
 
 export const startsTicked = ({ standing }: PreviewLine) => standing === 'new' || standing === 'changed';
 
+/** Most files are in order already, and sorting is slow on a phone. */
+function earliestFirst(rows: ImportRow[]): ImportRow[] {
+  const inOrder = rows.every((row, index) => (rows[index - 1]?.startAt ?? '') <= (row.startAt ?? ''));
+  return inOrder ? rows : [...rows].sort((a, b) => compareDates(a.startAt ?? '', b.startAt ?? ''));
+}
+
 /** Changes first, then the rows that cannot be read, then the rest; each earliest first. */
 export function previewLines(fileRows: ImportRow[], games: Game[], around: Surroundings = {}): PreviewLine[] {
   const rows = withRepeatsMarked(fileRows);
   const { ownUids, lineFor } = lineMaker(games, around);
   const matches = matchGames(rows.filter(isDated), games, ownUids, Date.now());
-  const byStart = rows
-    .map((row) => lineFor(row, matches.get(row)))
-    .sort((a, b) => compareDates(a.row.startAt ?? '', b.row.startAt ?? ''));
+  const byStart = earliestFirst(rows).map((row) => lineFor(row, matches.get(row)));
   const lines = byStart.filter(({ update }) => update).concat(byStart.filter(({ update }) => !update));
   for (const line of lines.filter(startsTicked).slice(MAX_IMPORT_ROWS)) line.standing = 'waiting';
   return lines;

@@ -107,6 +107,7 @@ test('a CSV moves a game by its number; without one the move is only offered', (
 test("another league's or season's game 5 is another game", () => {
   const numbered = imported(csv('5,4/22/2127,1 PM,Otters,Kestrels'), empty());
   expect(standings(csv('5,4/22/2127,3 PM,Voles,Wrens'), numbered, {})).toEqual(['new']);
+  expect(standings(csv('5,4/29/2127,1 PM,Otters,Wrens'), numbered, {})).toEqual(['new']);
   expect(standings(csv('5,4/22/2128,1 PM,Otters,Kestrels'), numbered, {})).toEqual(['new']);
 });
 

@@ -1,6 +1,7 @@
 // What is compared when asking whether a row and a game are one assignment.
 import { calendarDateOf, MINUTE_MS } from '@/domain/calendar';
 import { nameKey } from '@/domain/wording';
+import type { DatedRow, ImportRow } from '../types';
 import type { Sighting } from './lastSeen';
 
 const OPEN_NAME = /^(tb[acd]|\?+|-+)$/;
@@ -10,6 +11,8 @@ export function knownName(name: string): string {
   const key = nameKey(name);
   return key.length <= 3 && OPEN_NAME.test(key) ? '' : key;
 }
+
+export const isDated = (row: ImportRow): row is DatedRow => row.startAt !== null;
 
 export const minuteOf = (startAt: string) => Math.floor(Date.parse(startAt) / MINUTE_MS);
 
