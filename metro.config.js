@@ -1,11 +1,20 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when first used, so launch pays only for Home.
+const DOMAIN = join(__dirname, 'src/domain');
+const domainFiles = readdirSync(DOMAIN, { recursive: true }).map((name) => [join(DOMAIN, name), true]);
+
+// A module runs when first used, so launch pays only for Home. That costs a lookup at every use of an
+// import, which is too much for the domain's loops over every game.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: Object.fromEntries(domainFiles) },
+  },
 });
 
 // NativeWind needs Reanimated only for animation classes, which tailwind.config.js turns off, and

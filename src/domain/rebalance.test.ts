@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aGame, aPayment, daysFromNow, recordsWith } from '@testing/records';
 import { balancesOf } from './balances';
 import { checkLinks } from './checkRecords';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { moveDeviceTo } from '@testing/deviceZone';
 import { aGame, recordsWith } from '@testing/records';

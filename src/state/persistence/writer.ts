@@ -10,6 +10,7 @@ import {
   RESERVE_LENGTH,
   splitIntoParts,
   textNumberOf,
+  type PageRef,
   type Root,
   type TextRef,
 } from './format';
@@ -32,12 +33,17 @@ const allPages = (layout: Layout) => COLLECTION_NAMES.flatMap((name) => layout[n
 const entryCount = (layout: Layout) => sumOf(allPages(layout), ({ entries }) => entries.length);
 const isPlain = ({ ref }: Page) => Array.isArray(ref);
 
+// Every save lists the keys of every page, and most pages are as they were.
+const knownKeys = new WeakMap<PageRef, string[]>();
+
+function keysOfPage(name: CollectionName, ref: PageRef) {
+  let keys = knownKeys.get(ref);
+  if (!keys) knownKeys.set(ref, (keys = Object.values(partsOf(ref)).flatMap((text) => keysOf(name, text))));
+  return keys;
+}
+
 const keysIn = (layout: Layout) =>
-  COLLECTION_NAMES.flatMap((name) =>
-    layout[name].flatMap(({ ref }) =>
-      ref ? Object.values(partsOf(ref)).flatMap((text) => keysOf(name, text)) : [],
-    ),
-  );
+  COLLECTION_NAMES.flatMap((name) => layout[name].flatMap(({ ref }) => (ref ? keysOfPage(name, ref) : [])));
 
 function rootOf(layout: Layout): Root {
   const held = COLLECTION_NAMES.filter((name) => layout[name].length > 0);
