@@ -24,8 +24,6 @@ export const isInstant = (value: unknown) => typeof value === 'string' && INSTAN
 /** Its UTC fields are what the device's clock showed at that moment. */
 const onTheClock = (moment: Date | number) => new Date(wallTimeOf(moment));
 
-export const yearOf = (moment: Date | number) => onTheClock(moment).getUTCFullYear();
-
 export const dayOfMonthOf = (moment: Date | number) => onTheClock(moment).getUTCDate();
 
 export function calendarDateOf(moment: Date | number) {
@@ -73,6 +71,12 @@ function isNearMonthEnd(moment: Date) {
  */
 export const monthNumberOf = (moment: Date) =>
   utcMonthOf(isNearMonthEnd(moment) ? onTheClock(moment) : moment);
+
+export function yearOf(moment: Date | number) {
+  const utc = new Date(moment);
+  const isNearNewYear = utc.getUTCMonth() % 11 === 0;
+  return isNearNewYear ? Math.floor(monthNumberOf(utc) / 12) : utc.getUTCFullYear();
+}
 
 export const monthNumberOfDate = (date: string) =>
   Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;

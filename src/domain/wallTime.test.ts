@@ -3,7 +3,14 @@ import { DateTime } from 'luxon';
 import { moveDeviceTo } from '@testing/deviceZone';
 import { aGame, recordsWith } from '@testing/records';
 import { balancesOf } from './balances';
-import { calendarDateOf, clockTimeOf, localMoment, monthNumberOf, monthNumberOfDate } from './calendar';
+import {
+  calendarDateOf,
+  clockTimeOf,
+  localMoment,
+  monthNumberOf,
+  monthNumberOfDate,
+  yearOf,
+} from './calendar';
 import { followDeviceZone } from './wallTime';
 
 afterEach(() => jest.restoreAllMocks());
@@ -45,6 +52,16 @@ test.each(['America/Vancouver', 'America/Edmonton', 'Asia/Almaty', 'Pacific/Apia
       expect(monthNumberOf(moment)).toBe(expected.year * 12 + expected.month - 1);
     });
     fc.assert(agrees, { seed: 14, numRuns: 300 });
+  },
+);
+
+test.each(['Pacific/Kiritimati', 'America/Vancouver', 'Etc/GMT+12'])(
+  'the year turns at midnight in %s',
+  (zone) => {
+    arriveIn(zone);
+    const moments = [localMoment('2024-12-31', '23:59'), localMoment('2025-01-01', '00:00')];
+    expect(moments.map(yearOf)).toEqual([2024, 2025]);
+    expect(moments.map(monthNumberOf)).toEqual(['2024-12-31', '2025-01-01'].map(monthNumberOfDate));
   },
 );
 
