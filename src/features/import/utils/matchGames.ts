@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/calendar';
+import { DAY_MS } from '@/domain/calendar';
 import type { Game } from '@/domain/records';
 import type { DatedRow, ImportRow } from '../types';
 import { lastSighting } from './lastSeen';
@@ -47,14 +47,30 @@ function indexesOf(games: Game[]) {
 const keyOf = (traits: RowTraits, sharing: Likeness['sharing']) =>
   sharing === 'uid' ? traits.row.externalUid : sharing === 'minute' ? traits.minute : teamsKey(traits);
 
-const dayNumber = (instant: number) => Math.floor(instant / DAY_MS);
-const daysAround = (instant: number) => [-1, 0, 1].map((offset) => dayNumber(instant) + offset);
+type Placed = Pick<Game, 'startAt' | 'externalUid'> & Partial<Pick<Game, 'lastSeen'>>;
+
+const dayNumber = (startAt: string) => Math.floor(Date.parse(startAt) / DAY_MS);
+
+/** Whether something shares a UID with one of these, or starts within a day of it. Years of games do neither. */
+function nearAnyOf(items: Placed[]) {
+  const uids = new Set(items.map(({ externalUid }) => externalUid));
+  const days = new Set(items.map(({ startAt }) => dayNumber(startAt)));
+  for (const { lastSeen } of items) if (lastSeen) days.add(dayNumber(lastSeen.startAt));
+  function isNear(startAt: string) {
+    const day = dayNumber(startAt);
+    return days.has(day) || days.has(day - 1) || days.has(day + 1);
+  }
+  return ({ startAt, externalUid, lastSeen }: Placed) =>
+    (!!externalUid && uids.has(externalUid)) || isNear(startAt) || (!!lastSeen && isNear(lastSeen.startAt));
+}
 
 /** Pairs rows with stored games, one to one. */
 export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet<string>, now: number) {
   const matches = new Map<ImportRow, Match>();
   if (games.length === 0) return matches;
-  const indexes = indexesOf(games);
+  const nearRows = nearAnyOf(rows);
+  const nearby = games.filter((game) => ownUids.has(game.externalUid ?? '') || nearRows(game));
+  const indexes = indexesOf(nearby);
   const taken = new Set<Game>();
 
   /** Gives the rows that are left. */
@@ -72,13 +88,8 @@ export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet
       group,
     );
 
-  // Most rows of a long file are nowhere near a stored game, and need no closer look.
-  const days = new Set(
-    [...indexes.minute.keys()].flatMap((minute) => daysAround(Number(minute) * MINUTE_MS)),
-  );
-  const mayMatch = ({ startAt, externalUid }: DatedRow) =>
-    ownUids.size > 0 || indexes.uid.has(externalUid) || days.has(dayNumber(Date.parse(startAt)));
-  const all = rows.filter(mayMatch).map((row) => Object.assign(traitsOf(row), { row }));
+  const worthALook = ownUids.size > 0 ? rows : rows.filter(nearAnyOf(nearby));
+  const all = worthALook.map((row) => Object.assign(traitsOf(row), { row }));
   const isLive = ({ row }: RowTraits) => !row.objection && !row.calledOff;
   // A canceled event must not take the game from the live one that replaced it, which would then look new.
   const left = [all.filter(isLive), all.filter((traits) => !isLive(traits))].flatMap((group) =>
