@@ -15,7 +15,8 @@ import { lastFees } from '../utils/suggestions';
 export function FeeFields({ form, gameId }: { form: Form<GameDraft>; gameId: string | undefined }) {
   const money = useMoney();
   const [lastFeeFor] = useState(() => lastFees(currentBalances(), gameId));
-  const lastFee = lastFeeFor(form.values);
+  const { payer, sport, assignmentLevel } = form.values;
+  const lastFee = lastFeeFor({ payer, sport, assignmentLevel });
   const fee = readOrNull(feeSchema, form.values.fee);
   return (
     <View className="gap-2">

@@ -1,6 +1,6 @@
 import { aGame, recordsWith } from '@testing/records';
 import { balancesOf } from '@/domain/balances';
-import { filterGames, isHeading, listingOf, NO_FILTER, openingIndex } from './gameListing';
+import { filterGames, isHeading, listingFrom, listingOf, NO_FILTER, openingIndex } from './gameListing';
 
 const on = (month, day, changes) =>
   aGame({ id: `${month}/${day}`, startAt: new Date(2027, month - 1, day, 18).toISOString(), ...changes });
@@ -32,6 +32,17 @@ test('games run earliest first, under headings that sum what is outstanding', ()
   const { entries, headingIndices } = listingOf(balances(SPRING));
   expect(entries.map(nameOf)).toEqual(['month 3', '3/9', '3/20', 'month 5', '5/2', '5/30']);
   expect(headingIndices.map((index) => entries[index].monthOutstanding)).toEqual([12_000, 0]);
+});
+
+test('a listing is cut only at a heading', () => {
+  const listing = listingOf(balances(SPRING));
+  expect(listingFrom(listing, -5)).toEqual({ ...listing, omitted: 0 });
+  expect(listingFrom(listing, 2).omitted).toBe(0);
+  expect(listingFrom(listing, 5)).toEqual({
+    omitted: 3,
+    entries: listing.entries.slice(3),
+    headingIndices: [0],
+  });
 });
 
 test.each([

@@ -51,6 +51,7 @@ export function filterGames(
   { search, unpaidOnly, sports, statuses }: GameFilter,
 ): GameBalance[] {
   const words = searchWords(search);
+  if (words.length + sports.length + statuses.length === 0 && !unpaidOnly) return balances;
   return balances.filter(
     (gameBalance) =>
       (!unpaidOnly || isUnpaid(gameBalance)) &&
@@ -78,6 +79,18 @@ export function listingOf(balances: GameBalance[]) {
 }
 
 export type Listing = ReturnType<typeof listingOf>;
+
+/** The listing from the last heading at or before `index`, and how many entries that leaves out. */
+export function listingFrom({ entries, headingIndices }: Listing, index: number) {
+  const omitted = headingIndices.findLast((heading) => heading <= index) ?? 0;
+  return {
+    omitted,
+    entries: entries.slice(omitted),
+    headingIndices: headingIndices
+      .filter((heading) => heading >= omitted)
+      .map((heading) => heading - omitted),
+  };
+}
 
 export const isHeading = (entry: ListEntry): entry is MonthHeading => !('game' in entry);
 

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import type { GameBalance } from '@/domain/balances';
 import type { Game } from '@/domain/records';
 import { nameKey } from '@/domain/wording';
@@ -16,12 +17,27 @@ export const suggestionsFor = (entries: string[], typed: string) =>
 
 type Assignment = Pick<Game, 'payer' | 'sport' | 'assignmentLevel'>;
 
-const keyOf = ({ payer, sport, assignmentLevel }: Assignment) =>
-  `${sport} ${nameKey(payer)} ${nameKey(assignmentLevel)}`;
-
 /** Looks up the fee of the latest game with the same payer, sport and level. `balances` are oldest first. */
 export function lastFees(balances: GameBalance[], exceptId: string | undefined) {
-  const fees = new Map<string, number>();
-  for (const { game } of balances) if (game.fee > 0 && game.id !== exceptId) fees.set(keyOf(game), game.fee);
-  return (assignment: Assignment) => fees.get(keyOf(assignment));
+  // Grouped by the payer as spelled, so that opening the editor compares no names.
+  const bySpelling = new Map<string, GameBalance[]>();
+  for (const gameBalance of balances) {
+    const { payer } = gameBalance.game;
+    const group = bySpelling.get(payer);
+    if (group) group.push(gameBalance);
+    else bySpelling.set(payer, [gameBalance]);
+  }
+
+  return ({ payer, sport, assignmentLevel }: Assignment) => {
+    const [payerKey, levelKey] = [nameKey(payer), nameKey(assignmentLevel)];
+    const fits = ({ game }: GameBalance) =>
+      game.sport === sport &&
+      game.fee > 0 &&
+      game.id !== exceptId &&
+      nameKey(game.assignmentLevel) === levelKey;
+    const latest = [...bySpelling].map(([spelling, group]) =>
+      nameKey(spelling) === payerKey ? group.findLast(fits) : undefined,
+    );
+    return maxBy(latest, 'startMs')?.game.fee;
+  };
 }
