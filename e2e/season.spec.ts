@@ -75,7 +75,7 @@ test('a new user works a season, from Onboarding to the year’s export', async 
     'Choose a file',
     'Date,Time,Home,Away\n10/16/2027,7:00 PM,Central,Lakeland\n11/20/2027,7:00 PM,Westview,Central',
   );
-  await tap(page, 'Import 2 games');
+  await marked(page, 'import-confirm').click();
   await page.goto('/');
   await tap(page, /^Needs attention/, /Needs a status/, 'Set the fee');
   await field(page, 'Fee').fill('75');
