@@ -5,15 +5,17 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-const DOMAIN = join(__dirname, 'src/domain');
-const domainFiles = readdirSync(DOMAIN, { recursive: true }).map((name) => [join(DOMAIN, name), true]);
+// These loop over every game, or every byte of a file.
+const loopingFiles = ['src/domain', 'src/features/import/readers', 'node_modules/@kayahr/text-encoding/lib']
+  .map((folder) => join(__dirname, folder))
+  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => [join(folder, name), true]));
 
 // A module runs when first used, so launch pays only for Home. That costs a lookup at every use of an
-// import, which is too much for the domain's loops over every game.
+// import, which is too much inside a long loop.
 config.transformer.getTransformOptions = async () => ({
   transform: {
     experimentalImportSupport: true,
-    inlineRequires: { blockList: Object.fromEntries(domainFiles) },
+    inlineRequires: { blockList: Object.fromEntries(loopingFiles) },
   },
 });
 
