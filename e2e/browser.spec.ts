@@ -85,7 +85,7 @@ test('on a desktop the app is a centred column, and the core job works by keyboa
 
   await activate('Add game');
   await tabTo(field(page, 'Home team'));
-  await page.keyboard.type('Jefferson\nLincoln\nMetro\n60');
+  await page.keyboard.type('Jefferson\nLincoln\nMetro\nJV\n60');
   await activate('Save');
   await activate('Add payment');
   await tabTo(field(page, 'Amount'));

@@ -11,12 +11,16 @@ export type Tap = string | RegExp | { testId: string };
 const GAME = { testId: 'game-row' };
 const PAYER = { testId: 'payer-row' };
 const REVIEW = / of 5 /;
+const SELECTED = ['Games', 'Select', 'Select all'];
 const RECEIVED = ['Money', 'Payments received'];
 
 export const TOUR: Record<string, Tap[]> = {
   Home: [],
-  'Needs attention': [/^See all/],
+  'Needs attention': [/^Needs attention/],
   Games: ['Games'],
+  'Selecting games': SELECTED,
+  'Set fee and payer': [...SELECTED, 'Set fee and payer'],
+  'Delete games': [...SELECTED, 'Delete'],
   'Game editor': ['Add game'],
   'Crew picker': ['Add game', /^Crew:/],
   'Game detail': [GAME],

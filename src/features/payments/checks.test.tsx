@@ -127,6 +127,14 @@ describe('with a $120 check for two games', () => {
     expect(stored().games).toHaveLength(2);
   });
 
+  test('deleting selected games says so too', async () => {
+    await launch(records);
+    await tap('Games', 'Select');
+    await openRow();
+    await tap('Delete');
+    expect(screen.getByText(/The \$120.00 check of .* becomes \$60.00/)).toBeOnTheScreen();
+  });
+
   test('deleting the whole check from one of its games ends on Payments received', async () => {
     await launch(records);
     await openCheck();

@@ -25,6 +25,7 @@ import { backupText } from '@/domain/backup';
 import { DAY_MS } from '@/domain/calendar';
 import { keepSafetyCopy } from '@/state/persistence/storage';
 import { useRecords } from '@/state/recordsStore';
+import { rememberColumns, rememberedColumns } from '@/state/rememberedColumns';
 
 const game = aGame();
 const records = recordsWith({ games: [game], payments: [aPayment(game, 2500)], entitlement: PRO });
@@ -137,8 +138,9 @@ test('backup, Delete all data and restore give equal records; a cut file changes
   await launch(records);
   await tap('Settings', 'Save a backup');
   const backup = await lastSharedText();
+  await rememberColumns(['When', 'Who'], { date: 0 });
   await eraseWith('Delete all data');
-  expect([...disk.keys()]).toEqual([]);
+  expect([[...disk.keys()], await rememberedColumns()]).toEqual([[], []]);
   await relaunch();
 
   putInPicker(backup.slice(0, 200));

@@ -15,6 +15,7 @@ import {
   useStorageStatus,
 } from '../persistence/storage';
 import { currentRecords } from '../recordsStore';
+import { forgetColumns } from '../rememberedColumns';
 
 async function setAsideWhatIsReplaced() {
   const status = useStorageStatus.getState();
@@ -47,6 +48,7 @@ export async function deleteAllData() {
   try {
     await resetSafetyCopy();
     await clearShelves();
+    await forgetColumns();
     clearCachedFiles();
   } catch {
     showToast(

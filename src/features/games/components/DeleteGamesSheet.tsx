@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { GameBalance } from '@/domain/balances';
 import { pluralize } from '@/domain/wording';
+import { useShrinkingReceipts } from '@/features/payments';
 import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { deleteGames } from '@/state/actions/games';
@@ -22,6 +23,7 @@ export function DeleteGamesSheet({ balances, onDeleted, onClosed }: Props) {
   const reviews = countIn(useRecords((records) => records.reviews));
   const paid = sumBy(balances, 'paid');
   const owed = sumBy(balances, 'outstanding');
+  const receipts = useShrinkingReceipts(balances.flatMap(({ payments }) => payments));
   const lost = [
     owed > 0 && `${money(owed)} still owed`,
     paid > 0 && `${money(paid)} in payments`,
@@ -33,7 +35,8 @@ export function DeleteGamesSheet({ balances, onDeleted, onClosed }: Props) {
     <ConfirmSheet
       destructive
       title={`Delete ${pluralize(ids.length, 'game')}?`}
-      message={`${lost.length > 0 ? `You will lose ${lost.join(', ')}.` : 'No payments, mileage or reviews go too.'} Expenses are kept.`}
+      message={`${lost.length > 0 ? `You will lose ${lost.join(', ')}.` : 'No payments, mileage or reviews go too.'} Expenses are kept.${receipts.warning}`}
+      alternatives={receipts.alternatives}
       confirmLabel="Delete"
       onConfirm={() => {
         deleteGames(ids);

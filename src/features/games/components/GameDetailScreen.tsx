@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { joinWithDots } from '@/domain/wording';
 import { GameMileage } from '@/features/costs';
 import { GameFee, GamePayments } from '@/features/payments';
@@ -10,19 +9,15 @@ import { IconButton } from '@/shared/components/ui/IconButton';
 import type { ScreenProps } from '@/shared/config/routes';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
 import { useGameBalance } from '@/state/balances';
-import { saveGame } from '@/state/actions/games';
-import { useGameSave } from '../hooks/useGameSave';
 import { BalanceCard } from './BalanceCard';
+import { ChangeStatusButton } from './ChangeStatusButton';
 import { DeleteGameButton } from './DeleteGameButton';
 import { GameFacts } from './GameFacts';
 import { PayActions } from './PayActions';
-import { StatusSheet } from './StatusSheet';
 
 export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'>) {
   const { gameId } = route.params;
   const gameBalance = useGameBalance(gameId);
-  const [changingStatus, setChangingStatus] = useState(false);
-  const { request, warning } = useGameSave(gameBalance, saveGame);
   if (!gameBalance) return <GoneScreen what="game" />;
   const { game, startMs, payments } = gameBalance;
 
@@ -42,7 +37,7 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
     >
       <Scroll key={gameId}>
         <BalanceCard gameBalance={gameBalance}>
-          <Button grow kind="quiet" label="Change status" onPress={() => setChangingStatus(true)} />
+          <ChangeStatusButton grow gameBalance={gameBalance} />
           <Button
             grow
             kind="quiet"
@@ -57,10 +52,6 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
         <GameReview game={game} />
         <DeleteGameButton gameBalance={gameBalance} />
       </Scroll>
-      {changingStatus && (
-        <StatusSheet game={game} onChosen={request} onClosed={() => setChangingStatus(false)} />
-      )}
-      {warning}
     </Screen>
   );
 }

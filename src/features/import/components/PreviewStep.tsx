@@ -57,9 +57,10 @@ export function PreviewStep({
         <View className="flex-1 flex-row">
           <Button grow kind="quiet" label="Cancel" onPress={onClosed} />
         </View>
-        <View testID="import-confirm" className="flex-[2] flex-row">
+        <View className="flex-[2] flex-row">
           <Button
             grow
+            testID="import-confirm"
             label={intentOf(plan)}
             disabled={tickCount === 0 || excess > 0}
             onPress={preview.confirm}

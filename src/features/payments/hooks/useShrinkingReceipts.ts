@@ -15,12 +15,13 @@ export function useShrinkingReceipts(doomed: readonly Payment[]) {
   const navigation = useNavigation();
   const money = useMoney();
   const payments = useRecords((records) => records.payments);
+  const going = new Set(doomed);
   const batchIds = new Set(doomed.map(({ batchId }) => batchId));
   batchIds.delete(null);
   const shares = batchIds.size === 0 ? [] : payments.filter(({ batchId }) => batchIds.has(batchId));
 
   const shrinking = Object.entries(groupBy(shares, 'batchId')).flatMap(([batchId, all]) => {
-    const left = all.filter((share) => !doomed.includes(share));
+    const left = all.filter((share) => !going.has(share));
     const [lead] = left;
     return lead ? { batchId, lead, name: `${money(totalAmount(all))} ${receiptNoun(lead)}`, left } : [];
   });

@@ -30,6 +30,7 @@ export function checkboxRole(checked: boolean, toggle: () => void, disabled?: bo
 export function Checkbox({ label, value, onChange, details = [], disabled }: Props) {
   return (
     <Tappable
+      toggles
       {...checkboxRole(value, () => onChange(!value), disabled)}
       aria-label={label}
       accessibilityHint={details.filter(Boolean).join('. ')}

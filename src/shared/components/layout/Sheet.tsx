@@ -47,8 +47,8 @@ export function Sheet({
   const [bodyHeight, setBodyHeight] = useState(tallest);
   const [footerHeight, setFooterHeight] = useState(0);
   const [asking, setAsking] = useState(false);
-  // A sheet is a window of its own, above the shield that guards the screens.
-  const guarded = useGuardedTap((tap) => tap !== null);
+  // A sheet is a window of its own, above the shield that guards the screens, so all of it waits.
+  const guarded = useGuardedTap((tap) => tap !== null && !tap.toggles);
   const dismiss = () => (holdsDraft ? setAsking(true) : control.close());
   const shownFooter = asking ? (
     <DraftQuestion onKeep={() => setAsking(false)} onDiscard={control.close} />

@@ -21,13 +21,15 @@ export interface ButtonProps {
   busy?: boolean;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
+  testID?: string;
 }
 
-export function Button({ label, onPress, kind = 'main', icon, disabled, busy, grow }: ButtonProps) {
+export function Button({ label, onPress, kind = 'main', icon, disabled, busy, grow, testID }: ButtonProps) {
   const { surface, tone } = KINDS[kind];
   return (
     <Tappable
       role="button"
+      testID={testID}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** A phone calls a toggled button selected; in a browser it must be pressed. */
@@ -15,10 +16,11 @@ interface Props {
 
 export function Chip({ label, chosen, onPress, icon }: Props) {
   return (
-    <Pressable
+    <Tappable
+      toggles
       role="button"
       {...chosenState(chosen)}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-3.5 active:opacity-80 ${
         chosen ? 'border-lime bg-lime' : 'border-edge/40 bg-card'
       }`}
@@ -27,7 +29,7 @@ export function Chip({ label, chosen, onPress, icon }: Props) {
       <Text variant="label" tone={chosen ? 'page' : 'muted'} className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

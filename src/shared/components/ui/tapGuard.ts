@@ -1,7 +1,13 @@
 // A tap often puts something new under the finger, which the second tap of a double tap must not hit.
 import { create } from 'zustand';
 
-/** Where the last tap fell, for as long as another there would be the rest of a double tap. */
-export const useGuardedTap = create<{ pageX: number; pageY: number } | null>(() => null);
+interface Tap {
+  pageX: number;
+  pageY: number;
+  toggles?: boolean;
+}
 
-export const guardTap = (tap: { pageX: number; pageY: number } | null) => useGuardedTap.setState(tap, true);
+/** The last tap, for as long as another there would be the rest of a double tap. */
+export const useGuardedTap = create<Tap | null>(() => null);
+
+export const guardTap = (tap: Tap | null) => useGuardedTap.setState(tap, true);
