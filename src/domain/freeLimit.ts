@@ -22,13 +22,21 @@ export const freeGamesSentence = (entitlement: Entitlement) =>
 export const isFirstCompletion = (saved: Game | undefined, game: Game) =>
   game.status === 'completed' && saved?.status !== 'completed' && !saved?.countsTowardFree;
 
-export class NeedsPro extends Refusal {}
+export class NeedsPro extends Refusal {
+  /** How many games the change would have completed. */
+  count: number;
+
+  constructor(count: number) {
+    super('Completing more games needs Pro.');
+    this.count = count;
+  }
+}
 
 export function withFreeGamesUsed(entitlement: Entitlement, count: number, now: Date): Entitlement {
   if (count === 0) return entitlement;
   const freeGamesUsed = entitlement.freeGamesUsed + count;
   if (freeGamesUsed > FREE_GAMES && !hasPro(entitlement, now.getTime())) {
-    throw new NeedsPro('Completing more games needs Pro.');
+    throw new NeedsPro(count);
   }
   return { ...entitlement, freeGamesUsed };
 }

@@ -99,17 +99,20 @@ test('a check pays and completes a game that was never marked, and leaves future
 
 test('past the free limit such a check opens the Paywall, and leaving that keeps the draft', async () => {
   await launch(
-    recordsWith({ games: owedGames([6000], { status: 'scheduled' }), entitlement: AT_FREE_LIMIT }),
+    recordsWith({ games: owedGames([6000, 6000], { status: 'scheduled' }), entitlement: AT_FREE_LIMIT }),
   );
   await recordPayment();
   type('Note', '1042');
   await tap('Save payment');
-  expect(screen.getByTestId('paywall')).toBeOnTheScreen();
+  expect(screen.getByTestId('paywall')).toHaveTextContent(/would complete 2 games/);
   await tap('Back');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('1042');
   expect(stored().payments).toEqual([]);
   await tap('Save payment', /^Monthly/);
-  expect(stored()).toMatchObject({ games: [{ status: 'completed' }], payments: [{ note: '1042' }] });
+  expect(stored()).toMatchObject({
+    games: Array(2).fill({ status: 'completed' }),
+    payments: Array(2).fill({ note: '1042' }),
+  });
 });
 
 describe('with a $120 check for two games', () => {

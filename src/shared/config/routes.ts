@@ -29,7 +29,7 @@ export type Routes = {
   Import: undefined;
   Export: undefined;
   Settings: undefined;
-  Paywall: undefined;
+  Paywall: { completing: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -16,15 +16,15 @@ export function OnboardingScreen() {
     <Frame footer={<Button grow label="Get started" onPress={() => submit(saveSettings)} />}>
       <Rejections value={form.rejections}>
         <Scroll>
-          <View className="gap-2 py-3">
+          <View className="gap-2 pt-3">
             <AppMark />
             <Text role="heading" aria-level={1} variant="pageTitle" className="mt-2">
               Know who owes you what
             </Text>
             <Text tone="muted">Your games, fees and payments, kept on this device. No account needed.</Text>
           </View>
-          <PreferenceFields form={form} />
           <RestoreBackupButton kind="link" />
+          <PreferenceFields form={form} />
         </Scroll>
       </Rejections>
       {rateSheet}

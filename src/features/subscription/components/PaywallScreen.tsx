@@ -19,7 +19,8 @@ const PLAN_NAMES = { monthly: 'Monthly', yearly: 'Yearly' };
 const TERMS = { monthly: 'a month', yearly: 'a year' };
 const UNREACHABLE = 'The store cannot be reached. Check your connection and try again.';
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const completing = Number(route.params?.completing);
   const entitlement = useEntitlement();
   const isPro = useHasPro();
   const [plans, setPlans] = useState<Awaited<ReturnType<BillingService['getPlans']>>>([]);
@@ -64,6 +65,12 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
       footer={footer}
     >
       <Scroll>
+        {!isPro && completing > 1 && (
+          <Notice
+            kind="warning"
+            message={`This would complete ${completing} games, more than you have free. Nothing is changed yet.`}
+          />
+        )}
         <EmptyState
           icon="star-outline"
           title={isPro ? `You have Pro${until}` : 'Keep tracking with Pro'}

@@ -10,14 +10,14 @@ interface Options {
   onDismissed?: () => void;
 }
 
-function hitsTheLimit(save: () => void): boolean {
+function limitHitBy(save: () => void): NeedsPro | undefined {
   try {
     save();
   } catch (error) {
-    if (error instanceof NeedsPro) return true;
+    if (error instanceof NeedsPro) return error;
     reportRefusal(error);
   }
-  return false;
+  return undefined;
 }
 
 /** Runs `save`. If its commit needs Pro, opens the Paywall and runs it again when the user comes back. */
@@ -25,17 +25,20 @@ export function useFreeLimitGate() {
   const navigation = useNavigation();
 
   return (save: () => void, { sheet, onDismissed }: Options = {}) => {
+    const limit = limitHitBy(save);
+    if (!limit) return;
+    const completing = String(limit.count);
+
     function openPaywall() {
       // A second tap while the Paywall is opening must not queue the save twice.
       if (!navigation.isFocused()) return;
       const stopListening = navigation.addListener('focus', () => {
         stopListening();
-        if (hitsTheLimit(save)) onDismissed?.();
+        if (limitHitBy(save)) onDismissed?.();
       });
-      navigation.navigate('Paywall');
+      navigation.navigate('Paywall', { completing });
     }
 
-    if (!hitsTheLimit(save)) return;
     if (sheet) sheet.close(openPaywall);
     else openPaywall();
   };
