@@ -26,12 +26,13 @@ async function main() {
   await field(page, 'Amount').fill('25');
   await tap(page, 'Cash');
   await shoot('payment');
-  await tap(page, 'Close', 'Back', 'Money');
+  await tap(page, 'Close', 'Discard', 'Back', 'Money');
   await shoot('money');
   await marked(page, 'payer-row').first().click();
   await tap(page, 'Record payment');
-  await field(page, 'Amount').fill('100');
-  await tap(page, 'Check');
+  const net = 0.92 * Number(await field(page, 'Amount').inputValue());
+  await field(page, 'Amount').fill(net.toFixed(2));
+  await tap(page, 'Check', 'Deduction');
   await shoot('check');
 
   await browser.close();
