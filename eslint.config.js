@@ -26,6 +26,12 @@ const missingInHermes = ['toSorted', 'formatToParts'].map((property) => ({
   message: 'Hermes lacks it.',
 }));
 
+const localDateUses = [
+  'MemberExpression[property.name=/^(get|set)(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]',
+  'MemberExpression[property.name=/^toLocale(Date|Time)String$/]',
+  'NewExpression[callee.name="Date"][arguments.length>1]',
+].map((selector) => ({ selector, message: 'Hermes ignores a zone’s history. Use domain/calendar.ts.' }));
+
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-native', '.expo', 'test-results'] },
   expo,
@@ -51,6 +57,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/#[0-9a-fA-F]{6}|rgba?\\(/]', message: 'Colours belong in tokens.json.' },
+        ...localDateUses,
         { selector: 'Property[key.name="notation"]', message: 'Hermes on iOS lacks compact notation.' },
       ],
       'no-restricted-imports': ['error', 'lodash', '@expo/vector-icons', '@expo-google-fonts/inter'],

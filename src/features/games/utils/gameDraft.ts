@@ -13,8 +13,7 @@ const BETWEEN_GAMES_MS = 2 * HOUR_MS;
 
 export function firstDraftGame({ games, settings }: Records, now: Date): Game {
   const sport = maxBy(games, 'createdAt')?.sport ?? settings?.defaultSports[0] ?? SPORT_CODES[0];
-  const thisHour = new Date(now);
-  thisHour.setMinutes(0, 0, 0);
+  const thisHour = localMoment(calendarDateOf(now), `${clockTimeOf(now).slice(0, 2)}:00`);
   return blankGame(newId(), sport, thisHour.toISOString(), now);
 }
 
