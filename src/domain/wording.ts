@@ -54,3 +54,5 @@ export const nameKey = memoize((name: string) =>
     .replace(/[\u0300-\u036f\s.'‘’‛ʼ`´′]/g, '')
     .toLowerCase(),
 );
+// On Hermes, lodash's own cache is several times slower.
+nameKey.cache = new Map();
