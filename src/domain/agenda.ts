@@ -14,7 +14,8 @@ export const lacksFee = (game: Game) => game.fee === 0 && !game.volunteer;
 
 export function nextThreeGames(balances: GameBalance[], today: string): GameBalance[] {
   const from = startOfDayMs(today);
-  return balances.filter(({ game, startMs }) => game.status === 'scheduled' && startMs >= from).slice(0, 3);
+  const ahead = balances.slice(balances.findLastIndex(({ startMs }) => startMs < from) + 1);
+  return ahead.filter(({ game }) => game.status === 'scheduled').slice(0, 3);
 }
 
 const calledOffMs = (game: Game) => Date.parse(game.postponedFrom ?? game.startAt);

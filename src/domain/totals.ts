@@ -3,8 +3,11 @@ import { sumOf } from './sums';
 import { seasonHolds, type Season } from './season';
 import { isAhead, wasPlayed } from './status';
 
+/** `balances` are oldest first, so the years before the season are never looked at. */
 export const inSeason = (balances: GameBalance[], season: Season) =>
-  balances.filter(({ month }) => seasonHolds(season, month));
+  balances
+    .slice(balances.findLastIndex(({ month }) => month < season) + 1)
+    .filter(({ month }) => seasonHolds(season, month));
 
 export const totalEarned = (balances: GameBalance[]) => sumOf(balances, ({ earned }) => earned);
 

@@ -1,5 +1,5 @@
 import { balancesOf } from '@/domain/balances';
-import { calendarDateOf, clockTimeOf, compareDates, monthNumberOf } from '@/domain/calendar';
+import { calendarDateOf, clockTimeOf, compareDates, yearOf } from '@/domain/calendar';
 import { crewNames } from '@/domain/crew';
 import { milesDriven, tripValue } from '@/domain/mileage';
 import { centsText, rateText } from '@/domain/numberText';
@@ -102,7 +102,7 @@ export type TableName = keyof typeof TABLES;
 
 /** The years that have anything to export, latest first. */
 export function yearsIn({ games, payments, mileage, expenses }: Records): number[] {
-  const years = new Set(games.map(({ startAt }) => Math.floor(monthNumberOf(new Date(startAt)) / 12)));
+  const years = new Set(games.map(({ startAt }) => yearOf(Date.parse(startAt))));
   for (const { paidOn } of payments) years.add(parseInt(paidOn, 10));
   for (const { date } of [...mileage, ...expenses]) years.add(parseInt(date, 10));
   return [...years].sort((a, b) => b - a);
