@@ -2,12 +2,12 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { MINUTE_MS } from '@/domain/calendar';
+import { ICON_FONT } from '@/shared/components/ui/Icon';
 import { askBeforeLeaving } from '@/state/persistence/host';
 import {
   hasUnsavedChanges,
@@ -18,7 +18,7 @@ import {
 } from '@/state/persistence/storage';
 import { refreshToday } from '@/state/today';
 
-const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...ICON_FONT };
 
 void preventAutoHideAsync();
 
