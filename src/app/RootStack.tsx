@@ -12,6 +12,7 @@ import { PaymentsReceivedScreen, ReceiptDetailScreen, RecordPaymentScreen } from
 import { PerformanceScreen, ReviewDetailScreen, ReviewEditorScreen } from '@/features/reviews';
 import { SettingsScreen } from '@/features/settings';
 import { PaywallScreen } from '@/features/subscription';
+import { inCurrentZone } from '@/providers/inCurrentZone';
 import type { Routes } from '@/shared/config/routes';
 import { useLessMotion } from '@/shared/hooks/useLessMotion';
 import { colors } from '@/shared/styles/theme';
@@ -31,7 +32,7 @@ export function RootStack() {
   const animation = useLessMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={inCurrentZone}>
         {onboarded ? (
           <>
             <Stack.Screen name="Home" getComponent={() => HomeScreen} />

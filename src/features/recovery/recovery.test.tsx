@@ -138,6 +138,7 @@ test('backup, Delete all data and restore give equal records; a cut file changes
   await launch(records);
   await tap('Settings', 'Save a backup');
   const backup = await lastSharedText();
+  new File('cache/http-cache/feed').write('BEGIN:VCALENDAR');
   await rememberColumns(['When', 'Who'], { date: 0 });
   await eraseWith('Delete all data');
   expect([[...disk.keys()], await rememberedColumns()]).toEqual([[], []]);

@@ -29,9 +29,12 @@ export async function saveToFolder(name: string, mimeType: string, text: string)
   }
 }
 
-/** Exports, and the picker's copies of imported files, hold records too. */
+/** Exports, the picker's copies of imported files, and feeds that version 1.0.0 cached on Android hold records too. */
 export function clearCachedFiles() {
-  for (const folder of [outbox(), new Directory(Paths.cache, 'DocumentPicker')]) {
+  for (const folder of [
+    outbox(),
+    ...['DocumentPicker', 'http-cache'].map((name) => new Directory(Paths.cache, name)),
+  ]) {
     if (folder.exists) folder.delete();
   }
 }
