@@ -9,7 +9,7 @@ const UNTRANSPILED = [
   '@expo',
   'nativewind',
   'gifted-charts-core',
-  '@kayahr',
+  '@exodus',
   '@shopify',
   'react-error-boundary',
 ];

@@ -6,7 +6,7 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 
 // These loop over every game, or every byte of a file.
-const loopingFiles = ['src/domain', 'src/features/import/readers', 'node_modules/@kayahr/text-encoding/lib']
+const loopingFiles = ['src/domain', 'src/features/import/readers', 'node_modules/@exodus/bytes']
   .map((folder) => join(__dirname, folder))
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => [join(folder, name), true]));
 

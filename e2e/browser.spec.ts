@@ -64,6 +64,29 @@ test('a chart that failed to load can be tried again', async ({ page }) => {
   await expect(page.getByRole('img', { name: /\$60.00/ })).toBeVisible();
 });
 
+test('Import can be tried again if it failed to load', async ({ page }) => {
+  await page.route('**/ImportSteps-*', (route) => route.abort());
+  await openApp(page, recordsWith({ games: [aGame()] }));
+  await tap(page, 'Import');
+  await expect(words(page, 'This part did not load')).toBeVisible();
+  await page.unroute('**/ImportSteps-*');
+  await tap(page, 'Try again');
+  await expect(button(page, 'Choose a file')).toBeVisible();
+});
+
+test('times follow a change of time zone with the app open', async ({ browser }) => {
+  // Playwright's own zone cannot be changed later.
+  const page = await browser.newPage({ timezoneId: undefined });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Chicago' });
+  await openApp(page, recordsWith({ games: [aGame({ startAt: '2100-01-02T01:00:00.000Z' })] }));
+  await expect(words(page, /7:00.PM/)).toBeVisible();
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(words(page, /5:00.PM/)).toBeVisible();
+  await page.close();
+});
+
 test('on a desktop the app is a centred column, and the core job works by keyboard', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.emulateMedia({ reducedMotion: 'reduce' });

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { phoneLibrary } from '@/features/crew';
-import { importReaders } from '@/features/import';
+import { importSteps } from '@/features/import';
 import { refreshEntitlement } from '@/features/subscription';
 import { chartLibrary } from '@/shared/components/charts/chartLibrary';
 import { tryLoading } from '@/shared/utils/onDemand';
@@ -11,5 +11,5 @@ export function afterLaunch() {
   void keepSafetyCopy('daily');
   void refreshEntitlement();
   // Fetched ahead in a browser, so that a lost connection breaks nothing.
-  if (Platform.OS === 'web') [chartLibrary, phoneLibrary, importReaders].forEach(tryLoading);
+  if (Platform.OS === 'web') [chartLibrary, phoneLibrary, importSteps].forEach(tryLoading);
 }

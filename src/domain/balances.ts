@@ -55,7 +55,7 @@ export function balanceOf(
   };
 }
 
-function byGame<Item extends { gameId: string }>(items: Item[]) {
+export function byGame<Item extends { gameId: string }>(items: Item[]) {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const group = groups.get(item.gameId);

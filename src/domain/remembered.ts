@@ -1,4 +1,4 @@
-/** Not lodash's memoize: a module shared with the screens would be loaded at launch. */
+/** Not lodash's memoize, whose cache is several times slower on Hermes. */
 export function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
   return (key) => {

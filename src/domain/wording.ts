@@ -1,5 +1,5 @@
-import memoize from 'lodash/memoize';
 import type { AdjustmentKind, Expense, Game, GameStatus, PayMethod } from './records';
+import { remembered } from './remembered';
 import { sportOf } from './sports';
 
 export const STATUS_NAMES: Record<GameStatus, string> = {
@@ -48,11 +48,9 @@ export const joinWithDots = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
 /** What two spellings of one name have in common: case, spacing, accents, full stops and apostrophes aside. */
-export const nameKey = memoize((name: string) =>
+export const nameKey = remembered((name: string) =>
   name
     .normalize('NFD')
     .replace(/[\u0300-\u036f\s.'‘’‛ʼ`´′]/g, '')
     .toLowerCase(),
 );
-// On Hermes, lodash's own cache is several times slower.
-nameKey.cache = new Map();

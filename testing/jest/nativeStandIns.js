@@ -30,3 +30,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./Modal').Modal,
 }));
+
+// Seeing Node's Buffer, which a phone lacks, this library would take Expo's UTF-8 decoder for a whole one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});

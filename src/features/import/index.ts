@@ -1,2 +1,1 @@
-export { ImportScreen } from './components/ImportScreen';
-export { importReaders } from './services/importReaders';
+export { ImportScreen, importSteps } from './components/ImportScreen';

@@ -27,6 +27,7 @@ export const formatWeekdayAndDay = formatter({
   year: 'numeric',
 });
 export const formatTime = ofMoments(wallClock);
+export const formatWeekday = formatter({ weekday: 'short' });
 export const formatShortMonth = formatter({ month: 'short' });
 export const formatMonthName = formatter({ month: 'long' });
 const formatMonthAndYear = formatter({ month: 'long', year: 'numeric' });

@@ -1,5 +1,6 @@
-import sumBy from 'lodash/sumBy';
 import type { GameBalance } from '@/domain/balances';
+import { sumOf } from '@/domain/sums';
+import { totalOutstanding } from '@/domain/totals';
 import { pluralize } from '@/domain/wording';
 import { useShrinkingReceipts } from '@/features/payments';
 import { ConfirmSheet } from '@/shared/components/feedback/ConfirmSheet';
@@ -21,8 +22,8 @@ export function DeleteGamesSheet({ balances, onDeleted, onClosed }: Props) {
     entries.filter(({ gameId }) => doomed.has(gameId)).length;
   const trips = countIn(useRecords(({ mileage }) => mileage));
   const reviews = countIn(useRecords((records) => records.reviews));
-  const paid = sumBy(balances, 'paid');
-  const owed = sumBy(balances, 'outstanding');
+  const paid = sumOf(balances, (held) => held.paid);
+  const owed = totalOutstanding(balances);
   const receipts = useShrinkingReceipts(balances.flatMap(({ payments }) => payments));
   const lost = [
     owed > 0 && `${money(owed)} still owed`,

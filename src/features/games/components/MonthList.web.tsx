@@ -27,7 +27,10 @@ export function MonthList({ listing, renderEntry, empty, opening, reopensOn }: M
   // Near its end a list cannot bring `opening` to the top, so the rows above it are drawn too.
   const [firstDrawn] = useState(() => {
     const lastTop = (offsets.at(-1) ?? 0) - height;
-    return Math.min(opening, offsets.findIndex((offset) => offset >= lastTop));
+    return Math.min(
+      opening,
+      offsets.findIndex((offset) => offset >= lastTop),
+    );
   });
   const reopen = useEffectEvent(() =>
     list.current?.scrollToOffset({ offset: offsets[opening] ?? 0, animated: false }),

@@ -9,7 +9,7 @@ import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
 import { SourceStep } from './SourceStep';
 
-export function ImportScreen() {
+export function ImportSteps() {
   const { defaultSports } = useSettings();
   const [sport, setSport] = useState<SportCode>(defaultSports[0] ?? SPORT_CODES[0]);
   const [opened, setOpened] = useState<Opened>();

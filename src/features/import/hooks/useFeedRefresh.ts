@@ -3,13 +3,12 @@ import type { Feed } from '@/domain/records';
 import { reasonFor } from '@/domain/refusal';
 import { showToast } from '@/shared/components/feedback/toastStore';
 import { noteFeedError, saveFetchedFeed } from '@/state/actions/imports';
-import { importReaders } from '../services/importReaders';
+import { fetchFeed } from '../readers/fetchFeed';
 import type { Opened } from '../services/openFile';
 import { addressToFetch } from '../utils/feedAddress';
 
 async function fetchReading(url: string, request: AbortController, onProgress: (bytes: number) => void) {
   try {
-    const { fetchFeed } = await importReaders.load();
     return { reading: await fetchFeed(addressToFetch(url), request, onProgress) };
   } catch (error) {
     return { problem: reasonFor(error, 'Feed unreachable') };

@@ -1,8 +1,4 @@
-import '@kayahr/text-encoding/encodings/utf-16be';
-import '@kayahr/text-encoding/encodings/utf-16le';
-import '@kayahr/text-encoding/encodings/utf-8';
-import '@kayahr/text-encoding/encodings/windows-1252';
-import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 
 // Left to choose among all its encodings, chardet reads "Peña" as "Peńa".

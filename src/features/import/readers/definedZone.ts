@@ -1,8 +1,8 @@
 // A zone from a calendar's own VTIMEZONE, which is how Outlook's zone names arrive.
 import { DAY_MS, zoneOfOffsets } from '@/domain/wallTime';
+import { remembered } from '@/domain/remembered';
 import { readOffset, type Zone } from './zones';
 import { readStamp, type Properties } from './calendarSyntax';
-import { remembered } from './remembered';
 
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const LONGEST_MONTH = Array.from({ length: 31 }, (_, index) => index + 1);

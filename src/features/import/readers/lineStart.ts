@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@/domain/calendar';
+import { remembered } from '@/domain/remembered';
 import type { DateOrder, Mapping, TableLine } from '../types';
 import type { TimeCell } from './cellText';
 import type { CellReaders } from './lineCells';
-import { remembered } from './remembered';
 import { quoted, startAtNoon, startIn, startOnDevice, unreadable, type Start } from './start';
 import { zoneNamed } from './zones';
 

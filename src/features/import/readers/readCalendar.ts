@@ -1,10 +1,10 @@
+import { remembered } from '@/domain/remembered';
 import type { Reading } from '../types';
 import { calendarParts, readStamp, unescaped, type CalendarParts, type Properties } from './calendarSyntax';
 import { definedZone } from './definedZone';
 import { describedIn, oneLine, readTitle } from './gameText';
 import { importRow } from './importRow';
 import { calledOffByStatus, calledOffInText } from './notAGame';
-import { remembered } from './remembered';
 import { quoted, startAtNoon, startIn, startOnDevice, unreadable, type Start } from './start';
 import { utcZone, zoneNamed, type Zone } from './zones';
 

@@ -4,8 +4,13 @@ import { reasonFor } from '@/domain/refusal';
 import { device } from '@/shared/config/device';
 import { pickFile } from '@/shared/services/pickFile';
 import { headersKey, rememberColumns, rememberedColumns } from '@/state/rememberedColumns';
+import { COLUMN_ROLES, columnOf } from '../readers/columns';
+import { prefersDayFirst } from '../readers/dateText';
+import { trimmedCells } from '../readers/guessColumns';
+import { readFileGradually } from '../readers/readFile';
+import { tableOf, TOP_LINES } from '../readers/readTable';
+import { readTableRows } from '../readers/tableRows';
 import type { ColumnRole, Mapping, Reading, Table, TableReading } from '../types';
-import { importReaders, type Readers } from './importReaders';
 
 export interface OpenedCsv {
   table: Table;
@@ -25,22 +30,22 @@ export interface Opened {
   csv?: OpenedCsv;
 }
 
-function openTable(readers: Readers, table: Table, mapping: Mapping): Opened {
+function openTable(table: Table, mapping: Mapping): Opened {
   function reopen(next: Table, changes: Partial<Mapping>) {
     if (changes.columns) void rememberColumns(next.headers, changes.columns);
-    return openTable(readers, next, { ...mapping, ...changes });
+    return openTable(next, { ...mapping, ...changes });
   }
 
-  const reading = readers.readTableRows(table, mapping);
+  const reading = readTableRows(table, mapping);
   const csv: OpenedCsv = {
     table,
     mapping,
     reading,
-    roles: readers.COLUMN_ROLES.map((role) => ({ role, ...readers.columnOf(role) })),
-    headerChoices: Math.min(readers.TOP_LINES, table.lines.length),
+    roles: COLUMN_ROLES.map((role) => ({ role, ...columnOf(role) })),
+    headerChoices: Math.min(TOP_LINES, table.lines.length),
     remap: (changes) => reopen(table, changes),
     withHeaderAt(index) {
-      const next = readers.tableOf(table.lines, index);
+      const next = tableOf(table.lines, index);
       return reopen(next, { columns: next.guessedColumns });
     },
   };
@@ -48,11 +53,11 @@ function openTable(readers: Readers, table: Table, mapping: Mapping): Opened {
 }
 
 /** Columns chosen by hand for the same headers outrank the guess, wherever those headers stand. */
-async function asLastMapped(readers: Readers, guessed: Table) {
-  const top = guessed.lines.slice(0, readers.TOP_LINES).map((line) => headersKey(readers.trimmedCells(line)));
+async function asLastMapped(guessed: Table) {
+  const top = guessed.lines.slice(0, TOP_LINES).map((line) => headersKey(trimmedCells(line)));
   const saved = (await rememberedColumns()).find(({ headers }) => top.includes(headers));
   if (!saved) return { table: guessed, columns: guessed.guessedColumns };
-  return { table: readers.tableOf(guessed.lines, top.indexOf(saved.headers)), columns: saved.columns };
+  return { table: tableOf(guessed.lines, top.indexOf(saved.headers)), columns: saved.columns };
 }
 
 /** Gives neither when the user backs out of the picker. */
@@ -63,12 +68,11 @@ export async function openFile(
     const file = await pickFile(MAX_IMPORT_MB);
     if (!file) return {};
     onProgress(0);
-    const readers = await importReaders.load();
-    const content = await readers.readFileGradually(new Uint8Array(await file.arrayBuffer()), onProgress);
+    const content = await readFileGradually(new Uint8Array(await file.arrayBuffer()), onProgress);
     if ('calendar' in content) return { opened: { reading: content.calendar } };
-    const { table, columns } = await asLastMapped(readers, content.table);
-    const dayFirst = readers.prefersDayFirst(device.locale);
-    return { opened: openTable(readers, table, { columns, dayFirst, groupingMark: device.groupingMark }) };
+    const { table, columns } = await asLastMapped(content.table);
+    const dayFirst = prefersDayFirst(device.locale);
+    return { opened: openTable(table, { columns, dayFirst, groupingMark: device.groupingMark }) };
   } catch (error) {
     return { problem: reasonFor(error, 'This file could not be opened. Try again.') };
   }

@@ -1,7 +1,7 @@
 // What a payment form would save as it stands, and where that leaves each game.
 import isEqual from 'lodash/isEqual';
 import * as v from 'valibot';
-import { balanceOf } from '@/domain/balances';
+import { balanceOf, byGame } from '@/domain/balances';
 import { readOrNull } from '@/domain/inputs';
 import { recordsFor } from '@/domain/receipts';
 import { amountToCover, differenceOf, splitPayment } from '@/domain/splitPayment';
@@ -22,12 +22,6 @@ function tickedFor(amount: number, { offers }: ReceiptSource, draft: ReceiptDraf
     left -= gameBalance.balance;
   }
   return [...ticked];
-}
-
-function byGame<Item extends { gameId: string }>(items: Item[]) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) groups.set(item.gameId, [...(groups.get(item.gameId) ?? []), item]);
-  return groups;
 }
 
 export function planReceipt(source: ReceiptSource, draft: ReceiptDraft) {

@@ -1,14 +1,5 @@
 import type { Game } from '@/domain/records';
-import { wallTimeOf } from '@/domain/wallTime';
 import { gameTitle, joinWithDots, nameKey } from '@/domain/wording';
-import { device } from '../../config/device';
-
-let weekdays: Intl.DateTimeFormat | undefined;
-
-export function formatWeekday(moment: number) {
-  weekdays ??= new Intl.DateTimeFormat(device.locale, { weekday: 'short', timeZone: 'UTC' });
-  return weekdays.format(wallTimeOf(moment));
-}
 
 /** Level, place and payer, each left out where it only repeats a name that the row shows already. */
 export function rowDetails(game: Game): string {
