@@ -36,6 +36,8 @@ HermesInternal.enablePromiseRejectionTracker?.({
 });
 
 async function launch() {
+  // Reading the job left garbage that a phone would not have.
+  globalThis.gc?.();
   const startedAt = realNow();
   // The bundle follows this script, so it has run by the next line.
   await Promise.resolve();

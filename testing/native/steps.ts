@@ -69,6 +69,8 @@ const CHECKS = {
   async time(name: string, act: Act, until?: 'stored') {
     const root = job.device.storage[ROOT_KEY];
     const start = prepare(act);
+    // Or whichever act comes next would pay for the garbage of those before it.
+    globalThis.gc?.();
     const startedAt = realNow();
     start();
     await pass(0);
