@@ -1,4 +1,5 @@
 import { monthNumberOf } from './calendar';
+import { insertInOrder } from './changes/lists';
 import { dueFor, type Due } from './due';
 import type { Adjustment, Game, Payment, Records } from './records';
 import { wasPlayed } from './status';
@@ -21,11 +22,6 @@ export interface GameBalance extends Due {
 
 const NONE: readonly never[] = [];
 
-export const settle = (due: number, paid: number) => ({
-  balance: Math.max(0, due - paid),
-  over: Math.max(0, paid - due),
-});
-
 export function balanceOf(
   game: Game,
   payments: readonly Payment[],
@@ -34,7 +30,7 @@ export function balanceOf(
   const start = new Date(game.startAt);
   const paid = totalAmount(payments);
   const { due, steps } = dueFor(game, adjustments, paid);
-  const { balance, over } = settle(due, paid);
+  const balance = Math.max(0, due - paid);
   const played = wasPlayed(game.status);
   const canceled = game.status === 'canceled';
   const owedNow = played || canceled || paid > 0;
@@ -48,7 +44,7 @@ export function balanceOf(
     steps,
     paid,
     balance,
-    over: canceled ? 0 : over,
+    over: canceled ? 0 : Math.max(0, paid - due),
     earned: played ? due : canceled ? paid : 0,
     outstanding: owedNow ? balance : 0,
     upcoming: owedNow ? 0 : due,
@@ -67,13 +63,22 @@ export function byGame<Item extends { gameId: string }>(items: Item[]) {
 
 export type MoneyRecords = Pick<Records, 'games' | 'payments' | 'adjustments'>;
 
+const startsNoLater = (a: GameBalance, b: GameBalance) => a.startMs <= b.startMs;
+
 /** Every game's balance, oldest first. Games that start together keep the order of the records. */
 export function balancesOf(records: MoneyRecords): GameBalance[] {
   const payments = byGame(records.payments);
   const adjustments = byGame(records.adjustments);
-  return records.games
-    .map((game) => balanceOf(game, payments.get(game.id) ?? NONE, adjustments.get(game.id)))
-    .sort((a, b) => a.startMs - b.startMs);
+  const balances: GameBalance[] = [];
+  // Most games are entered in date order, and on Hermes a sort gains nothing from that.
+  for (const game of records.games) {
+    insertInOrder(
+      balances,
+      balanceOf(game, payments.get(game.id) ?? NONE, adjustments.get(game.id)),
+      startsNoLater,
+    );
+  }
+  return balances;
 }
 
 export const isUnpaid = ({ outstanding }: GameBalance) => outstanding > 0;

@@ -1,7 +1,6 @@
 // Balances after a change, worked out again only for the games that it can have touched.
 import { balancesOf, type GameBalance, type MoneyRecords } from './balances';
-import { differingStretch } from './changes/lists';
-import type { Game } from './records';
+import { differingStretch, insertInOrder } from './changes/lists';
 
 function differing<Item>(before: Item[], after: Item[]): Item[] {
   const stretch = differingStretch(before, after);
@@ -21,18 +20,6 @@ const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
 const sameRecords = (a: GameBalance, b: GameBalance) =>
   a.game === b.game && sameItems(a.payments, b.payments) && sameItems(a.adjustments, b.adjustments);
 
-function insertInOrder(balances: GameBalance[], added: GameBalance, games: Game[]) {
-  const precedes = ({ startMs, game }: GameBalance) =>
-    (startMs - added.startMs || games.indexOf(game) - games.indexOf(added.game)) < 0;
-  let [low, high] = [0, balances.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (precedes(balances[middle] as GameBalance)) low = middle + 1;
-    else high = middle;
-  }
-  balances.splice(low, 0, added);
-}
-
 /** Equals `balancesOf(after)`. An unchanged game keeps its balance object, so its row does not render again. */
 export function rebalanced(balances: GameBalance[], before: MoneyRecords, after: MoneyRecords) {
   const touched = touchedGameIds(before, after);
@@ -47,9 +34,11 @@ export function rebalanced(balances: GameBalance[], before: MoneyRecords, after:
     payments: after.payments.filter(({ gameId }) => touched.has(gameId)),
     adjustments: after.adjustments.filter(({ gameId }) => touched.has(gameId)),
   });
+  const precedes = (a: GameBalance, b: GameBalance) =>
+    (a.startMs - b.startMs || after.games.lastIndexOf(a.game) - after.games.lastIndexOf(b.game)) < 0;
   for (const balance of redone) {
     const old = earlier.get(balance.game.id);
-    insertInOrder(kept, old && sameRecords(old, balance) ? old : balance, after.games);
+    insertInOrder(kept, old && sameRecords(old, balance) ? old : balance, precedes);
   }
   return kept;
 }

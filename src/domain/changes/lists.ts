@@ -40,3 +40,16 @@ export function differingStretch<Item>(before: Item[], after: Item[]) {
     after: after.slice(start, after.length - tail),
   };
 }
+
+/** Puts `added` into a sorted list, after all that precede it. */
+export function insertInOrder<Item>(sorted: Item[], added: Item, precedes: (a: Item, b: Item) => boolean) {
+  let low = 0;
+  let high = sorted.length;
+  if (high === 0 || precedes(sorted[high - 1] as Item, added)) return void sorted.push(added);
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (precedes(sorted[middle] as Item, added)) low = middle + 1;
+    else high = middle;
+  }
+  sorted.splice(low, 0, added);
+}
