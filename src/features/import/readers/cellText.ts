@@ -56,10 +56,13 @@ export interface AmountCell {
   problem?: string;
 }
 
+// An amount with both marks shows its own, whatever device the file came from.
+const OWN_GROUPING = /\d([.,\s'’])\d{3}[.,]\d\d?(?!\d)/;
+
 export function readAmountCell(text: string, { header, groupingMark }: CellContext): AmountCell {
   if (isNothing(text)) return text === '' ? {} : { cents: 0 };
   try {
-    return { cents: readCents(text, groupingMark) };
+    return { cents: readCents(text, OWN_GROUPING.exec(text)?.[1] ?? groupingMark) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { problem: `${header || 'An amount'} is ${quoted(text)}. ${error.message}` };

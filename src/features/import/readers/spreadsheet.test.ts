@@ -5,6 +5,7 @@ import { balancesOf } from '@/domain/balances';
 import { localMoment } from '@/domain/calendar';
 import { NeedsPro } from '@/domain/freeLimit';
 import { totalsOf } from '@/domain/totals';
+import { readAmountCell } from './cellText';
 
 const ON = { withMoney: true };
 const asPro = (games = []) => recordsWith({ entitlement: PRO, games });
@@ -105,3 +106,7 @@ test('a stored game gains the fee and payment that it lacks, and keeps a fee tha
 
 test('completed games meet the free limit', () =>
   expect(() => imported(FORTY_GAMES, recordsWith(), ON)).toThrow(NeedsPro));
+
+test.each(['1,045.50', '1.045,50', '1 045,50 €', '1’045.50'])('%s needs no help from the device', (text) =>
+  expect(readAmountCell(text, { header: 'Fee', groupingMark: ',' })).toEqual({ cents: 104_550 }),
+);
