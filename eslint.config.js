@@ -60,7 +60,17 @@ module.exports = defineConfig([
         ...localDateUses,
         { selector: 'Property[key.name="notation"]', message: 'Hermes on iOS lacks compact notation.' },
       ],
-      'no-restricted-imports': ['error', 'lodash', '@expo/vector-icons', '@expo-google-fonts/inter'],
+      'no-restricted-imports': [
+        'error',
+        'lodash',
+        '@expo/vector-icons',
+        '@expo-google-fonts/inter',
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message: 'Use Tappable, which guards against double taps.',
+        },
+      ],
     },
   },
   {

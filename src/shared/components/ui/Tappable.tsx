@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- the one place
 import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { guardTap } from './tapGuard';
 
