@@ -1,4 +1,5 @@
 import type { GameBalance } from '../balances';
+import { MAX_CENTS } from '../limits';
 import type { Adjustment, Records } from '../records';
 import { nameKey } from '../wording';
 import { amend } from './lists';
@@ -16,7 +17,9 @@ export function withPayerRenamed(records: Records, from: string, to: string): Re
 
 export function withWriteOffs(records: Records, unpaid: GameBalance[], newId: () => string): Records {
   const writeOffs = unpaid.map(({ game, balance }): Adjustment => {
-    return { id: newId(), gameId: game.id, kind: 'write_off', amount: balance, note: '', paymentId: null };
+    // With its travel a game can be due more than one record may hold. The rest stays owed.
+    const amount = Math.min(balance, MAX_CENTS);
+    return { id: newId(), gameId: game.id, kind: 'write_off', amount, note: '', paymentId: null };
   });
   return { ...records, adjustments: [...records.adjustments, ...writeOffs] };
 }
