@@ -20,6 +20,8 @@ test.each([
   'Game: Kestrels at Otters (4:15 PM)',
   '[Home] AR1: Otters v Kestrels [16:15]',
   'Referee - Otters vs Kestrels',
+  'Assistant Referee 2 - Otters vs Kestrels',
+  'Back Judge | Otters vs Kestrels',
 ])('labels and times are no part of the teams in %j', (title) =>
   expect(event(title)).toMatchObject({ ...TEAMS, assignmentLevel: '', objection: undefined }),
 );
@@ -50,6 +52,8 @@ test.each([
 test.each([
   ['Not available', 'An availability block'],
   ['Block - all day', 'An availability block'],
+  ['Partial Day Block', 'An availability block'],
+  ['Closed date', 'An availability block'],
   ['U12 practice at Mill Pond', 'A practice'],
   ['Otters vs BYE', 'A bye'],
   ['Block Island at Training Center East', undefined],
@@ -97,6 +101,7 @@ test.each([
   ['Court,Facility', '3,The Barn', { location: 'The Barn, Court 3' }],
   ['Match #,Home', '88,Otters', { externalUid: '#88' }],
   ['Sport,Home', 'Girls Field Hockey,Otters', { sport: 'field_hockey' }],
+  ['Sport & Level,Home', 'JV Softball,Otters', { sport: 'softball', assignmentLevel: 'JV Softball' }],
   ['Sport,Home', 'Curling,Otters', { remarks: ['“Curling” is not one of the sports'] }],
   ['Status,Home', 'Turned back,Otters', { objection: 'Declined' }],
   ['Status,Home', 'Postponed (snow),Otters', { objection: 'Postponed' }],

@@ -108,7 +108,14 @@ const STATUSES: Words<GameStatus> = [
   [/^(scheduled|upcoming|not played)\b/i, 'scheduled'],
 ];
 
+// Some leagues pay for these, and some do not.
+const PERHAPS_UNEARNED =
+  /\b(forfeit\w*|no[ -]?show|(not|didn.?t) work(ed)?|rain|snow|weather|void|swapped|traded)\b/i;
+
 export const readStatusCell = (text: string) => ({
+  doubt: PERHAPS_UNEARNED.test(text)
+    ? `The status is ${quoted(text)}. Tick it if the fee is owed.`
+    : undefined,
   status: meaningOf(STATUSES, text),
   saysPaid: /^paid( in full)?$/i.test(text),
   notAGame: calledOffByStatus(text) ?? otherEventIn(text),

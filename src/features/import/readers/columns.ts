@@ -21,6 +21,8 @@ export interface Column<Value = unknown> {
   /** Read only when fees and payments are brought in. */
   money?: boolean;
   keepsLineBreaks?: boolean;
+  /** Leaves its header for a later column too. */
+  shares?: boolean;
 }
 
 const asText = (text: string) => text;
@@ -33,7 +35,7 @@ const teamHeaders = (side: string, numbered: string) => [
   `(${side})(school|club|org)(name)?`,
 ];
 
-const PLAYING_AREA = '(field|court|gym|rink|pitch|diamond|sheet)(name|#|no|number)?';
+const PLAYING_AREA = '(field|court|gym|rink|pitch|diamond|sheet|surface)(name|#|no|number)?';
 
 /** An earlier column has first pick of the headers. */
 export const COLUMNS = {
@@ -84,12 +86,12 @@ export const COLUMNS = {
         ? `${header.split(/[^a-z]/i)[0]} ${text}`
         : text,
   },
+  sport: { label: 'Sport', headers: ['sport(name)?', 'sport(and)?level'], read: readSportCell, shares: true },
   level: {
     label: 'Level',
     headers: ['(game|assignment|sport(and)?)?level', 'age(group)?|division|grade|assignment', 'league'],
     read: asText,
   },
-  sport: { label: 'Sport', headers: ['sport(name)?'], read: readSportCell },
   status: { label: 'Status', headers: ['(game|match|event|assignment)?status'], read: readStatusCell },
   notes: {
     label: 'Notes',
@@ -107,7 +109,7 @@ export const COLUMNS = {
     headers: [
       'actual(game)?(fees?|pay|rate|amount)|(game)?(fee|pay)actual',
       '(game|match|my|ref(eree)?|officials?|umpire)?(fees?|pay)(amount|due)?',
-      '(game|pay)?rate|amount(due)?|earned|earnings',
+      '(game|pay)?rate|(amount|amt)(due|owed|earned|billed)?|earned|earnings',
       'total(fees?|pay|due)?',
     ],
     read: readAmountCell,
@@ -129,8 +131,9 @@ export const COLUMNS = {
     label: 'Paid',
     headers: [
       '(amount|amt|total)(paid|received)|(paid|payment|received)(amount|amt)',
-      '(fees?|is|game|got)?paid(yn)?|(payment)?received',
+      '(fees?|is|game|got)?(paid|pd)(yn)?|(payment)?(received|recd|rcvd)',
       '(payment|pay|paid)status',
+      'payments?',
     ],
     read: readPaidCell,
     money: true,

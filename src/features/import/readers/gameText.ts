@@ -16,9 +16,10 @@ const VERSUS = / (?:vs\.?|versus) /i;
 const LONE_V = / v\.? /;
 const LONE_CAPITAL_V = / V\.? /;
 
-const POSITIONS = 'game|match|referee|ref|umpire|center|centre|plate|bases?|linesman|ar ?\\d|u\\d';
+const OFFICIALS = 'referee|ref|umpire|official|judge|linesman';
+const POSITIONS = `(?:game|match|center|centre|plate|bases?|ar|(?:\\w+ )?(?:${OFFICIALS}))(?: ?#?\\d+)?|u\\d`;
 const LABEL = new RegExp(
-  `^(?:\\[([^\\]]*)\\]|\\(([^)]*)\\)|\\*+([^*]+)\\*+|([^:]{1,60}):(?!\\d\\d)|(${POSITIONS}) [-–—]|((?:game )?(?:${CALLED_OFF_WORDS}))\\b)[ :!–—-]*`,
+  `^(?:\\[([^\\]]*)\\]|\\(([^)]*)\\)|\\*+([^*]+)\\*+|([^:]{1,60}):(?!\\d\\d)|(${POSITIONS}) [-–—|]|((?:game )?(?:${CALLED_OFF_WORDS}))\\b)[ :!–—-]*`,
   'i',
 );
 const TIME_AFTER = / ?[([][^()[\]]*\d(?::\d\d| ?[ap]\.?m\b)[^()[\]]*[)\]]$/i;

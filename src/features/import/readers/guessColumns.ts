@@ -2,14 +2,14 @@ import { MAX_FILE_COLUMNS } from '@/domain/limits';
 import type { Columns, TableLine } from '../types';
 import { readDateCell } from './cellText';
 import { readClock } from './clockText';
-import { COLUMN_ROLES, COLUMNS } from './columns';
+import { COLUMN_ROLES, columnOf } from './columns';
 import { isSomeDate } from './dateText';
 import { oneLine } from './gameText';
 
 const PATTERNS = COLUMN_ROLES.map((role) => ({
   role,
   // A trailing 1 is the first of several, as in "Visitor_1".
-  patterns: COLUMNS[role].headers.map((header) => new RegExp(`^(?:${header})1?$`)),
+  patterns: columnOf(role).headers.map((header) => new RegExp(`^(?:${header})1?$`)),
 }));
 
 const headerKey = (header: string) =>
@@ -32,7 +32,7 @@ export function columnsByHeader(headers: string[]): Columns {
       const index = unclaimed.findIndex((key) => key !== '' && pattern.test(key));
       if (index < 0) continue;
       columns[role] = index;
-      unclaimed[index] = '';
+      if (!columnOf(role).shares) unclaimed[index] = '';
       break;
     }
   }

@@ -10,9 +10,9 @@ export interface NotAGame {
 }
 
 const CALLED_OFF: [words: string, NotAGame][] = [
-  ['cancell?ed|called off', { reason: 'Canceled', calledOff: 'canceled', wasAssigned: true }],
+  ['cancell?ed|called off|cxl', { reason: 'Canceled', calledOff: 'canceled', wasAssigned: true }],
   ['postponed(?! from)|ppd', { reason: 'Postponed', calledOff: 'postponed', wasAssigned: true }],
-  ['rain(?:ed)?[ -]?out|washed out', { reason: 'Rained out', calledOff: 'canceled', wasAssigned: true }],
+  ['(?:rain|snow|wash)(?:ed)?[ -]?out', { reason: 'Rained out', calledOff: 'canceled', wasAssigned: true }],
   ['declined|rejected|turned back|turn-?back', { reason: 'Declined', calledOff: 'canceled' }],
 ];
 
@@ -40,7 +40,7 @@ const OTHER_EVENTS: [RegExp, NotAGame][] = [
   [/^\W*bye\b|\bbye( week)?\W*$/i, BYE],
   [/\b(practice|training)\b(?! (game|match))/i, { reason: 'A practice' }],
   [
-    /\b(availability|unavailable|not available|blocked|blackout|out of office)\b|^\W*(block|busy|vacation|day off)\b/i,
+    /\b(availability|unavailable|not available|blocked|blackout|day block|closed dates?|out of office)\b|^\W*(block|busy|available|vacation|day off)\b/i,
     { reason: 'An availability block' },
   ],
 ];

@@ -31,8 +31,10 @@ export function moneyReader(cell: CellReaders, columns: Columns, order: DateOrde
     const midnight = (when.dates.yearless ? readDate(when.text, Date.parse(startAt)) : when.dates)[order];
     const dateFits = midnight !== undefined && isWithinYears(midnight);
     const dateProblem = amount > 0 && dated && !dateFits;
+    const status = row.calledOff ?? said.status ?? (startAt < now ? 'completed' : 'scheduled');
     row.objection ??=
       listed.problem ?? paid.problem ?? (dateProblem ? `The date paid is ${quoted(when.text)}.` : undefined);
+    if (status === 'completed' && amount === 0) row.objection ??= said.doubt;
 
     const how = cell.method(cells) || (paid.how ?? '');
     const method = readMethod(how) ?? 'other';
@@ -46,7 +48,7 @@ export function moneyReader(cell: CellReaders, columns: Columns, order: DateOrde
     row.money = {
       fee,
       payer: cutTo(MAX_LINE_LENGTH, cell.payer(cells), 'Payer', row.remarks),
-      status: row.calledOff ?? said.status ?? (startAt < now ? 'completed' : 'scheduled'),
+      status,
       payment: payment || undefined,
     };
   };

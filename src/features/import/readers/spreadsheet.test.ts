@@ -69,6 +69,10 @@ test.each([
   ['Default Fee;Actual Fee', '45;60', { fee: 6000 }],
   ['Default Fee;Actual Fee', '45;', { fee: 4500 }],
   ['Amount Paid', '45', { fee: 4500, payment: { amount: 4500 } }],
+  ['Amt;Pd', '45;X', { fee: 4500, payment: { amount: 4500 } }],
+  ['Fee;Payment', '45;Paid', { payment: { amount: 4500 } }],
+  ['Amount Owed;Amount Paid;Balance', '45;20;25', { fee: 4500, payment: { amount: 2000 } }],
+  ['Fee;Status', '45;CXL', { status: 'canceled' }],
   ['Payor;Status', 'Weir League;Postponed', { payer: 'Weir League', status: 'postponed' }],
 ])('%s with %s', (headers, cells, money) => expect(rowOf(headers, cells).money).toMatchObject(money));
 
@@ -76,6 +80,14 @@ test('a future game is scheduled, and a declined one stays unticked', () => {
   expect(rowOf('Fee', '45', '3/15/2125').money.status).toBe('scheduled');
   expect(rowOf('Fee;Status', '45;Declined').objection).toBe('Declined');
 });
+
+test.each(['Forfeit', 'No show', 'Rain', 'Didn’t work'])(
+  '%s is not owed unasked, unless it was paid',
+  (status) => {
+    expect(rowOf('Fee;Paid;Status', `45;;${status}`).objection).toMatch(`The status is “${status}”`);
+    expect(rowOf('Fee;Paid;Status', `45;yes;${status}`).objection).toBeUndefined();
+  },
+);
 
 test.each([
   ['forty;;', /^Fee is “forty”/],
