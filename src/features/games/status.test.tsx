@@ -15,6 +15,7 @@ test('a slip onto Postponed can be undone', async () => {
   await open(records);
   await tap('Change status', /^Postponed/);
   expect(stored().games[0].status).toBe('postponed');
+  expect(screen.getByRole('alert', { name: 'Game marked postponed' })).toBeOnTheScreen();
   await tap('Undo');
   expect(stored()).toEqual(records);
 });

@@ -84,7 +84,7 @@ test('a feed is saved once, keeps the sport chosen in its preview, and is remove
   await tap('Import');
   for (const sport of ['Softball', 'Baseball']) {
     type('Feed URL', ` ${FEED.url} `);
-    await tap('Add feed', sport, 'Cancel');
+    await tap('Add feed', sport, 'Not now');
   }
   expect(stored().feeds).toMatchObject([{ url: FEED.url, sport: 'baseball' }]);
   await tap('Wrestling', 'Refresh', 'Add 3');
@@ -117,6 +117,16 @@ test('a refresh says what it will do, does it, and one Undo takes all of it back
   await tap('Undo');
   expect(stored()).toMatchObject({ games, feeds: [{ importedUids: [] }] });
   expect(screen.queryByText('Set fee and payer')).toBeNull();
+});
+
+test('a preview ends the last Undo, and its only Cancel button is the one that cancels a game', async () => {
+  const fileWith = (...lines) => calendarOf(gameEvent('a', '20270410T140000Z', 'Hawks vs Owls', ...lines));
+  await choose(fileWith());
+  await tap('Add 1');
+  putInPicker(fileWith('STATUS:CANCELLED'));
+  await tap('Choose a file');
+  expect(screen.queryByText('Undo')).toBeNull();
+  expect(screen.getByRole('button', { name: /^Cancel/ })).toHaveTextContent('Cancel 1');
 });
 
 test('a typed game follows its feed even if nothing was imported', async () => {

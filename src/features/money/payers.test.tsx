@@ -66,7 +66,9 @@ test('a payer with only unmarked games is listed apart, and a paid-up one stays 
   await tap('Money');
   expect(screen.getByText('Nobody owes you anything.')).toBeOnTheScreen();
   expect(screen.getByTestId('payer-row')).toHaveTextContent(/Metro.*1 game not marked played, for \$45.00/);
-  await tap('Paid-up payers');
+  await openRow('payer-row');
+  expect(screen.getByText('Nothing owed yet')).toBeOnTheScreen();
+  await tap('Back', 'Paid-up payers');
   await openRow('payer-row');
   expect(screen.getByTestId('receipt-row')).toHaveTextContent(/Cash · County\$60.00/);
 });

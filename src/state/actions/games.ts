@@ -1,4 +1,5 @@
 import { withGames, withoutGames } from '@/domain/changes/games';
+import { byId } from '@/domain/changes/lists';
 import { withGamesPlayed, withTerms, type Outcome, type Terms } from '@/domain/changes/manyGames';
 import { describeOutcome } from '@/domain/changes/outcomeWording';
 import type { Game } from '@/domain/records';
@@ -7,8 +8,12 @@ import { showToast } from '@/shared/components/feedback/toastStore';
 import { commit } from '../commit';
 import { currentRecords } from '../recordsStore';
 
-export const saveGame = (game: Game) =>
-  commit((records) => withGames(records, [game]), { message: 'Game saved' });
+/** A new status is named beside Undo, so that a slip is seen while it can be taken back. */
+export function saveGame(game: Game) {
+  const { status } = byId(currentRecords().games, game.id) ?? game;
+  const message = status === game.status ? 'Game saved' : `Game marked ${game.status}`;
+  commit((records) => withGames(records, [game]), { message });
+}
 
 export const deleteGame = (id: string) =>
   commit((records) => withoutGames(records, [id]), { message: 'Game deleted' });

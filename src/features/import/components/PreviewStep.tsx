@@ -55,7 +55,7 @@ export function PreviewStep({
       {excess > 0 && <Notice kind="error" message={`${OVER_THE_CAP} Untick ${excess}.`} />}
       <View className="flex-row gap-3">
         <View className="flex-1 flex-row">
-          <Button grow kind="quiet" label="Cancel" onPress={onClosed} />
+          <Button grow kind="quiet" label="Not now" onPress={onClosed} />
         </View>
         <View className="flex-[2] flex-row">
           <Button

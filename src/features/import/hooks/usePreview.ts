@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { MAX_IMPORT_ROWS } from '@/domain/limits';
 import type { SportCode } from '@/domain/records';
 import { useFreeLimitGate } from '@/features/subscription';
-import { showToast } from '@/shared/components/feedback/toastStore';
+import { showToast, useEndsUndoOffer } from '@/shared/components/feedback/toastStore';
 import { importGames, tieGames } from '@/state/actions/imports';
 import { useRecords } from '@/state/recordsStore';
 import type { Opened } from '../services/openFile';
@@ -21,6 +21,7 @@ export function usePreview(
   const imported = useRef(false);
   const { rows } = opened.reading;
   const feedId = opened.feed?.id;
+  useEndsUndoOffer();
 
   const { lines, gone } = useMemo(() => {
     const feed = feeds.find(({ id }) => id === feedId);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { GameBalance } from '@/domain/balances';
-import { gamesOfPayers, payerLabel, payerOf } from '@/domain/payers';
+import { gamesOfPayers, payerLabel, payerOf, type Payer } from '@/domain/payers';
 import { paymentsFor, receiptsIn, type Receipt } from '@/domain/receipts';
 import { pluralize } from '@/domain/wording';
 import { ReceiptRow, useReceiptOpener } from '@/features/payments';
@@ -30,6 +30,11 @@ const section = (heading: string, entries: Entry[]) => (entries.length > 0 ? [he
 const keyOf = (entry: Entry) =>
   typeof entry === 'string' ? entry : 'game' in entry ? `game ${entry.game.id}` : `receipt ${entry.lead.id}`;
 
+function headlineFor({ unpaid, unmarked }: Payer) {
+  if (unpaid.length > 0) return `Owed for ${pluralize(unpaid.length, 'game')}`;
+  return unmarked.length > 0 ? 'Nothing owed yet' : 'Paid up';
+}
+
 export function PayerScreen({ navigation, route }: ScreenProps<'Payer'>) {
   const { payer: asked, renamedFrom } = route.params;
   const money = useMoney();
@@ -48,11 +53,7 @@ export function PayerScreen({ navigation, route }: ScreenProps<'Payer'>) {
 
   const header = (
     <Card>
-      <Total
-        name={owed > 0 ? `Owed for ${pluralize(unpaid.length, 'game')}` : 'Paid up'}
-        cents={owed}
-        tone="yellow"
-      />
+      <Total name={headlineFor(payer)} cents={owed} tone="yellow" />
       {unmarkedDue > 0 && (
         <Fact name="Not marked played, so not owed yet" value={money(unmarkedDue)} tone="muted" />
       )}
