@@ -11,7 +11,7 @@ import {
   monthNumberOfDate,
   yearOf,
 } from './calendar';
-import { followDeviceZone } from './wallTime';
+import { askedSparingly, followDeviceZone, HOUR_MS, MINUTE_MS } from './wallTime';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -54,6 +54,15 @@ test.each(['America/Vancouver', 'America/Edmonton', 'Asia/Almaty', 'Pacific/Apia
     fc.assert(agrees, { seed: 14, numRuns: 300 });
   },
 );
+
+test('around a clock change every minute has its own offset, for few questions', () => {
+  const change = Date.parse('2025-03-09T07:00:00Z');
+  const offsetAt = jest.fn((instant) => (instant < change ? 0 : HOUR_MS));
+  const minutes = Array.from({ length: 60_000 }, (_, index) => change + (index - 30_000) * MINUTE_MS);
+  const offsets = minutes.map(askedSparingly(offsetAt));
+  expect([offsets.lastIndexOf(0), offsets.indexOf(HOUR_MS)]).toEqual([29_999, 30_000]);
+  expect(offsetAt.mock.calls.length).toBeLessThan(100);
+});
 
 test.each(['Pacific/Kiritimati', 'America/Vancouver', 'Etc/GMT+12'])(
   'the year turns at midnight in %s',

@@ -3,6 +3,7 @@
 //
 // Offsets come from Intl, which knows a zone's history as the phone's pickers do. Hermes's Date does not:
 // its local getters are an hour off wherever a zone's standard time has changed.
+import { remembered } from './remembered';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -11,25 +12,16 @@ const FORTNIGHT_MS = 14 * DAY_MS;
 
 type OffsetAt = (instant: number) => number;
 
-/** Asking Intl is slow, so it is asked once a fortnight, and exactly only where the offset changes. */
+/** Asking Intl is slow, so it is asked once a fortnight, and by halves where the offset changes. */
 export function askedSparingly(offsetAt: OffsetAt): OffsetAt {
-  const met = new Set<number>();
-  const known = new Map<number, number>();
-  function offsetAtStartOf(fortnight: number) {
-    const offset = known.get(fortnight) ?? offsetAt(fortnight * FORTNIGHT_MS);
-    known.set(fortnight, offset);
-    return offset;
+  const asked = remembered(offsetAt);
+  function offsetWithin(span: number, instant: number): number {
+    const from = Math.floor(instant / span) * span;
+    const offset = asked(from);
+    if (offset === asked(from + span)) return offset;
+    return span > HOUR_MS ? offsetWithin(span / 2, instant) : offsetAt(instant);
   }
-  return (instant) => {
-    const fortnight = Math.floor(instant / FORTNIGHT_MS);
-    // A lone question costs one answer, where its fortnight would cost two.
-    if (!met.has(fortnight)) {
-      met.add(fortnight);
-      return offsetAt(instant);
-    }
-    const offset = offsetAtStartOf(fortnight);
-    return offset === offsetAtStartOf(fortnight + 1) ? offset : offsetAt(instant);
-  };
+  return (instant) => offsetWithin(FORTNIGHT_MS, instant);
 }
 
 /** Wall time to instant. As RFC 5545 has it, a skipped or repeated hour takes the offset from before the change. */

@@ -22,7 +22,7 @@ function hasTooManyLines(text: string): boolean {
 
 /** The text of a table, with plain line ends, unless it is past a limit. */
 export function withinLimits(fileText: string): string {
-  const text = fileText.includes('\r') ? fileText.replace(/\r\n?/g, '\n') : fileText;
+  const text = fileText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   if (!hasTooManyLines(text)) return text;
   // Spreadsheets can save a whole sheet of empty rows.
   const filled = text.replace(/\n[\n,;\t| ]*\n/g, '\n');

@@ -1,3 +1,4 @@
+import { remembered } from '@/domain/remembered';
 import type { Mapping } from '../types';
 import { COLUMN_ROLES, columnOf, type ColumnRole, type COLUMNS } from './columns';
 import { oneLine } from './gameText';
@@ -16,15 +17,10 @@ export function cellReaders(headers: string[], { columns, groupingMark = ',' }: 
     const blank = read('', context);
     if (index === undefined) return () => blank;
 
-    const known = new Map<string, unknown>();
-    return (cells: string[]) => {
-      const text = cells[index];
-      if (!text) return blank;
-      let value = known.get(text);
-      if (value === undefined && !known.has(text))
-        known.set(text, (value = read(keepsLineBreaks ? text.trim() : oneLine(text), context)));
-      return value;
-    };
+    const meaningOf = remembered((text: string) =>
+      read(keepsLineBreaks ? text.trim() : oneLine(text), context),
+    );
+    return (cells: string[]) => meaningOf(cells[index] ?? '');
   }
   return Object.fromEntries(COLUMN_ROLES.map((role) => [role, readerFor(role)])) as CellReaders;
 }

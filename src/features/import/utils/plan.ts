@@ -32,13 +32,14 @@ function additionOf({ row }: PreviewLine, sport: SportCode): Addition[] {
 }
 
 export function planFor(lines: PreviewLine[], ticks: Ticks, sport: SportCode, feedId?: string): ImportPlan {
-  const chosenTo = (choice: Choice) => lines.filter((line) => choiceFor(line, ticks) === choice);
-  return {
-    feedId,
-    additions: chosenTo('add').flatMap((line) => additionOf(line, sport)),
-    updates: chosenTo('update').flatMap(({ update }) => update ?? []),
-    ties: lines.flatMap(({ tie }) => tie ?? []),
-  };
+  const plan: ImportPlan = { feedId, additions: [], updates: [], ties: [] };
+  for (const line of lines) {
+    const choice = choiceFor(line, ticks);
+    if (choice === 'add') plan.additions.push(...additionOf(line, sport));
+    if (choice === 'update' && line.update) plan.updates.push(line.update);
+    if (line.tie) plan.ties.push(line.tie);
+  }
+  return plan;
 }
 
 /** The money of the games that a plan adds or updates, as Money will count it. */
