@@ -26,6 +26,8 @@ export function gapsIn(balances: GameBalance[], today: string): Gap[] {
   const gaps: Gap[] = [];
   for (const gameBalance of balances) {
     const { game, startMs } = gameBalance;
+    // Nearly every game, and Home asks after each change.
+    if (game.status === 'completed' && game.fee > 0) continue;
     if (game.status === 'scheduled' && startMs < from) gaps.push({ gameBalance, missing: 'status' });
     else if (wasPlayed(game.status) && lacksFee(game)) gaps.push({ gameBalance, missing: 'fee' });
     else if (game.status === 'postponed' && calledOffMs(game) < from - POSTPONED_TOO_LONG_MS)

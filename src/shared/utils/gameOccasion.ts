@@ -1,21 +1,29 @@
-import memoize from 'lodash/memoize';
 import type { GameBalance } from '@/domain/balances';
-import { calendarDateOf, clockTimeOf } from '@/domain/calendar';
+import { calendarDateOf, clockTimeOf, dayOfMonthNumber } from '@/domain/calendar';
 import type { Game } from '@/domain/records';
-import { gameTitle, joinWithDots } from '@/domain/wording';
-import { formatClockTime, formatDate, formatMonth } from './formatDate';
-
-// A search needs these for every game. Games share them, and Intl is slow on Hermes.
-const dateText = memoize(formatDate);
-const timeText = memoize(formatClockTime);
-const monthText = memoize(formatMonth);
+import { remembered } from '@/domain/remembered';
+import { gameTitle, joinWithDots, nameKey } from '@/domain/wording';
+import { formatClockTime, formatDay, formatMonthName, formatShortMonth, formatTime } from './formatDate';
 
 /** When and where: what tells apart games of one name. */
 export function gameOccasion({ startAt, location }: Game): string {
   const startMs = Date.parse(startAt);
-  return joinWithDots(dateText(calendarDateOf(startMs)), timeText(clockTimeOf(startMs)), location);
+  return joinWithDots(formatDay(startMs), formatTime(startMs), location);
 }
 
-/** What its row shows, and the other usual spellings of its date. */
-export const gameSearchText = ({ game, startMs, month }: GameBalance) =>
-  joinWithDots(gameTitle(game), gameOccasion(game), monthText(month), calendarDateOf(startMs));
+// Intl is too slow on Hermes to ask about every game, so a search asks once for each month and clock time.
+const timeKeyOf = remembered((time: string) => nameKey(formatClockTime(time)));
+const monthKeysOf = remembered((monthOfYear: number) => {
+  const moment = dayOfMonthNumber(2000 * 12 + monthOfYear);
+  return { short: nameKey(formatShortMonth(moment)), long: nameKey(formatMonthName(moment)) };
+});
+
+/** The `nameKey` of what its row shows, and of the usual spellings of its date. */
+export function gameSearchKey({ game, startMs, month }: GameBalance): string {
+  const date = calendarDateOf(startMs);
+  const year = date.slice(0, 4);
+  const day = Number(date.slice(8));
+  const { short, long } = monthKeysOf(month % 12);
+  const dates = `${short}${day},${year} ${day}${short}${year} ${long}${year} ${date}`;
+  return `${nameKey(gameTitle(game))} ${dates} ${timeKeyOf(clockTimeOf(startMs))} ${nameKey(game.location)}`;
+}

@@ -4,7 +4,7 @@ import type { Game } from '@/domain/records';
 import { gameTitle } from '@/domain/wording';
 import { OptionSheet } from '@/shared/components/forms/OptionSheet';
 import { PickerBox } from '@/shared/components/forms/PickerBox';
-import { gameOccasion, gameSearchText } from '@/shared/utils/gameOccasion';
+import { gameOccasion, gameSearchKey } from '@/shared/utils/gameOccasion';
 import { useBalances } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 
@@ -24,7 +24,7 @@ function GameSheet({ gameId, onPick, onClosed }: Props & { onClosed: () => void 
       keyOf={(gameBalance) => gameBalance?.game.id ?? ''}
       nameOf={(gameBalance) => (gameBalance ? gameTitle(gameBalance.game) : NO_GAME)}
       detailOf={(gameBalance) => (gameBalance ? gameOccasion(gameBalance.game) : '')}
-      searchTextOf={(gameBalance) => (gameBalance ? gameSearchText(gameBalance) : '')}
+      searchKeyOf={(gameBalance) => (gameBalance ? gameSearchKey(gameBalance) : '')}
       isChosen={(gameBalance) => (gameBalance?.game.id ?? null) === gameId}
       onPick={(gameBalance) => onPick(gameBalance?.game)}
       onClosed={onClosed}

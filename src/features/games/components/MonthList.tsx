@@ -13,6 +13,7 @@ export interface MonthListProps {
 }
 
 // FlashList places every entry that it is given, so earlier years join it only as the user nears them.
+// Today then keeps its index from one keystroke to the next, which spares the list a scroll.
 const ENTRIES_PER_STEP = 250;
 
 const typeOfEntry = (entry: ListEntry) => (isHeading(entry) ? 'heading' : 'game');

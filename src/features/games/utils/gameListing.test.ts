@@ -34,15 +34,12 @@ test('games run earliest first, under headings that sum what is outstanding', ()
   expect(headingIndices.map((index) => entries[index].monthOutstanding)).toEqual([12_000, 0]);
 });
 
-test('a listing is cut only at a heading', () => {
+test('a listing that is cut within a month still starts with its heading', () => {
   const listing = listingOf(balances(SPRING));
   expect(listingFrom(listing, -5)).toEqual({ ...listing, omitted: 0 });
-  expect(listingFrom(listing, 2).omitted).toBe(0);
-  expect(listingFrom(listing, 5)).toEqual({
-    omitted: 3,
-    entries: listing.entries.slice(3),
-    headingIndices: [0],
-  });
+  const { omitted, entries, headingIndices } = listingFrom(listing, 1);
+  expect(entries.map(nameOf)).toEqual(['month 3', '3/20', 'month 5', '5/2', '5/30']);
+  expect([omitted, headingIndices]).toEqual([1, [0, 2]]);
 });
 
 test.each([

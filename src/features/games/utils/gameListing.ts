@@ -1,6 +1,7 @@
 import { isUnpaid, type GameBalance } from '@/domain/balances';
 import { startOfDayMs } from '@/domain/calendar';
 import type { Game, GameStatus, SportCode } from '@/domain/records';
+import { withEveryWord, wordKeysOf } from '@/domain/search';
 import { gameTitle, nameKey } from '@/domain/wording';
 
 export interface GameFilter {
@@ -21,7 +22,7 @@ export const NO_FILTER: GameFilter = { search: '', unpaidOnly: false, sports: []
 
 const searchTexts = new WeakMap<Game, string>();
 
-function searchTextOf(game: Game): string {
+function searchTextOf({ game }: GameBalance): string {
   let text = searchTexts.get(game);
   if (text === undefined) {
     text = [
@@ -41,24 +42,17 @@ function searchTextOf(game: Game): string {
 const JOINS_TEAMS = new Set(['vs', 'v', 'versus', 'at', '@', '-', '–']);
 
 /** The word between two teams is dropped, so a matchup is found whichever is at home. */
-function searchWords(search: string) {
-  const words = search.split(/[\s,]/).map(nameKey).filter(Boolean);
-  return words.filter((word, index) => index === 0 || !JOINS_TEAMS.has(word));
-}
+const searchWords = (search: string) =>
+  wordKeysOf(search).filter((word, index) => index === 0 || !JOINS_TEAMS.has(word));
 
 export function filterGames(
   balances: GameBalance[],
   { search, unpaidOnly, sports, statuses }: GameFilter,
 ): GameBalance[] {
-  const words = searchWords(search);
-  if (words.length + sports.length + statuses.length === 0 && !unpaidOnly) return balances;
-  return balances.filter(
-    (gameBalance) =>
-      (!unpaidOnly || isUnpaid(gameBalance)) &&
-      (sports.length === 0 || sports.includes(gameBalance.game.sport)) &&
-      (statuses.length === 0 || statuses.includes(gameBalance.game.status)) &&
-      words.every((word) => searchTextOf(gameBalance.game).includes(word)),
-  );
+  let found = unpaidOnly ? balances.filter(isUnpaid) : balances;
+  if (sports.length > 0) found = found.filter(({ game }) => sports.includes(game.sport));
+  if (statuses.length > 0) found = found.filter(({ game }) => statuses.includes(game.status));
+  return withEveryWord(found, searchWords(search), searchTextOf);
 }
 
 /** Earliest first, each month under a heading. */
@@ -80,15 +74,16 @@ export function listingOf(balances: GameBalance[]) {
 
 export type Listing = ReturnType<typeof listingOf>;
 
-/** The listing from the last heading at or before `index`, and how many entries that leaves out. */
+/** The listing from `index` on, with its month's heading in that place, and how many entries are left out. */
 export function listingFrom({ entries, headingIndices }: Listing, index: number) {
-  const omitted = headingIndices.findLast((heading) => heading <= index) ?? 0;
+  const omitted = Math.max(0, index);
+  const first = headingIndices.findLast((heading) => heading <= omitted) ?? 0;
   return {
     omitted,
-    entries: entries.slice(omitted),
+    entries: entries.slice(first, first + 1).concat(entries.slice(omitted + 1)),
     headingIndices: headingIndices
-      .filter((heading) => heading >= omitted)
-      .map((heading) => heading - omitted),
+      .filter((heading) => heading >= first)
+      .map((heading) => Math.max(0, heading - omitted)),
   };
 }
 

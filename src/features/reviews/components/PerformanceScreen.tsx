@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import {
   averageRating,
   averagesBySport,
@@ -6,7 +7,7 @@ import {
   type ReviewedGame,
 } from '@/domain/reviews';
 import { sportOf } from '@/domain/sports';
-import { pluralize, joinWithDots, gameTitle } from '@/domain/wording';
+import { pluralize, joinWithDots, gameTitle, nameKey } from '@/domain/wording';
 import { EmptyLine } from '@/shared/components/feedback/EmptyLine';
 import { EmptyState } from '@/shared/components/feedback/EmptyState';
 import { TextField } from '@/shared/components/forms/TextField';
@@ -20,13 +21,13 @@ import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
 import { useSearch } from '@/shared/hooks/useSearch';
-import { gameOccasion, gameSearchText } from '@/shared/utils/gameOccasion';
+import { gameOccasion, gameSearchKey } from '@/shared/utils/gameOccasion';
 import { useBalances } from '@/state/balances';
 import { useRecords } from '@/state/recordsStore';
 import { RatingChart } from './RatingChart';
 
-const searchTextOf = ({ gameBalance, review }: ReviewedGame) =>
-  joinWithDots(gameSearchText(gameBalance), sportOf(review.sport).name);
+const searchKeyOf = ({ gameBalance, review }: ReviewedGame) =>
+  `${gameSearchKey(gameBalance)} ${nameKey(sportOf(review.sport).name)}`;
 
 function Overview({ reviewed }: { reviewed: ReviewedGame[] }) {
   return (
@@ -49,11 +50,11 @@ function Overview({ reviewed }: { reviewed: ReviewedGame[] }) {
 }
 
 export function PerformanceScreen({ navigation }: ScreenProps<'Performance'>) {
-  const reviewed = reviewedGames(
-    useBalances(),
-    useRecords(({ reviews }) => reviews),
-  );
-  const { found, searchField } = useSearch([...reviewed].reverse(), searchTextOf);
+  const balances = useBalances();
+  const reviews = useRecords((records) => records.reviews);
+  // The compiler leaves this one out, and each keystroke would draw the chart again.
+  const reviewed = useMemo(() => reviewedGames(balances, reviews), [balances, reviews]);
+  const { found, searchField } = useSearch([...reviewed].reverse(), searchKeyOf);
   const header = (
     <>
       <Overview reviewed={reviewed} />

@@ -1,3 +1,4 @@
+import { nameKey } from '@/domain/wording';
 import { useSearch } from '../../hooks/useSearch';
 import { EmptyLine } from '../feedback/EmptyLine';
 import { List } from '../layout/List';
@@ -17,7 +18,7 @@ interface Props<Option> {
   /** Worked out only for the rows in view. */
   detailOf?: (option: Option) => string;
   /** Searched in place of the name, however few the options. */
-  searchTextOf?: (option: Option) => string;
+  searchKeyOf?: (option: Option) => string;
   isChosen: (option: Option) => boolean;
   onPick: (option: Option) => void;
   /** Stays open for more picks. */
@@ -26,10 +27,10 @@ interface Props<Option> {
 }
 
 export function OptionSheet<Option>(props: Props<Option>) {
-  const { title, options, keyOf, nameOf, detailOf, searchTextOf, isChosen, onPick, several } = props;
+  const { title, options, keyOf, nameOf, detailOf, searchKeyOf, isChosen, onPick, several } = props;
   const sheet = useSheet(props.onClosed);
-  const { found, searchField } = useSearch(options, searchTextOf ?? nameOf);
-  const searchable = searchTextOf !== undefined || options.length >= SEARCH_FROM;
+  const { found, searchField } = useSearch(options, searchKeyOf ?? ((option) => nameKey(nameOf(option))));
+  const searchable = searchKeyOf !== undefined || options.length >= SEARCH_FROM;
 
   return (
     <Sheet
