@@ -39,12 +39,13 @@ test('the review of a game back on the schedule is left out', () => {
 test.each([
   [50, 'game'],
   [250, 'month'],
-  [2500, 'quarter'],
+  [1000, 'quarter'],
+  [2500, 'year'],
 ])('the trend of %i games has one point per %s, oldest first', (count, per) => {
   const { games, reviews } = career(count);
   const trend = ratingTrend(reviewedGames(balancesOf(recordsWith({ games })), reviews));
   const starts = trend.points.map(({ startMs }) => startMs);
   expect(trend.per).toBe(per);
-  expect(starts.length).toBeLessThanOrEqual(42);
+  expect(starts.length).toBeLessThanOrEqual(24);
   expect(starts).toEqual([...starts].sort((a, b) => a - b));
 });

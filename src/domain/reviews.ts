@@ -5,6 +5,11 @@ import { sportOf } from './sports';
 import { wasPlayed } from './status';
 
 const MOST_POINTS = 24;
+const SHORTER_PERIODS = [
+  { per: 'month', length: 1 },
+  { per: 'quarter', length: 3 },
+];
+const YEAR = { per: 'year', length: 12 };
 
 export interface ReviewedGame {
   gameBalance: GameBalance;
@@ -68,15 +73,15 @@ export function averagesBySport(reviews: Review[]) {
 
 function groupsOverTime(reviewed: ReviewedGame[]) {
   if (reviewed.length <= MOST_POINTS) return { per: 'game', groups: reviewed.map((one) => [one]) };
-  const inSpansOf = (months: number) =>
-    Object.values(groupBy(reviewed, ({ gameBalance }) => Math.floor(gameBalance.month / months)));
-  const monthly = inSpansOf(1);
-  return monthly.length <= MOST_POINTS
-    ? { per: 'month', groups: monthly }
-    : { per: 'quarter', groups: inSpansOf(3) };
+  const months = [...new Set(reviewed.map(({ gameBalance }) => gameBalance.month))];
+  const fits = ({ length }: typeof YEAR) =>
+    new Set(months.map((month) => Math.floor(month / length))).size <= MOST_POINTS;
+  const { per, length } = SHORTER_PERIODS.find(fits) ?? YEAR;
+  const groups = groupBy(reviewed, ({ gameBalance }) => Math.floor(gameBalance.month / length));
+  return { per, groups: Object.values(groups) };
 }
 
-/** By game, month or quarter: the finest that keeps the chart readable. */
+/** By game, month, quarter or year: the finest that keeps the chart readable. */
 export function ratingTrend(reviewed: ReviewedGame[]) {
   const { per, groups } = groupsOverTime(reviewed);
   const points = groups.map((group) => ({
