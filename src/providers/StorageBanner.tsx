@@ -31,7 +31,7 @@ export function StorageBanner() {
         title="Not saved"
         advice="Free some space, or save a backup from Settings before you close the app."
       >
-        <Button kind="quiet" label="Retry" onPress={saveNow} />
+        <Button variant="secondary" label="Retry" onPress={saveNow} />
       </Banner>
     );
   }

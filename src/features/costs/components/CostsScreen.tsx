@@ -59,7 +59,7 @@ export function CostsScreen({ navigation }: ScreenProps<'Costs'>) {
   );
   const footer = (
     <>
-      <Button grow kind="quiet" label="Add expense" onPress={() => add('expenses')} />
+      <Button grow variant="secondary" label="Add expense" onPress={() => add('expenses')} />
       <Button grow label="Add mileage" onPress={() => add('trips')} />
     </>
   );

@@ -49,7 +49,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
     <FormScreen title={saved ? 'Edit expense' : 'New expense'} form={form} onSave={save}>
       <Scroll>
         <FieldPair>
-          <TextField kind="number" label="Amount" placeholder="0.00" {...form.textField('amount')} />
+          <TextField variant="number" label="Amount" placeholder="0.00" {...form.textField('amount')} />
           <DateTimeField mode="date" label="Date" {...form.field('date')} onChange={setByHand('date')} />
         </FieldPair>
         <ChipField
@@ -58,7 +58,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
           nameOf={(kind) => EXPENSE_NAMES[kind]}
           {...form.field('category')}
         />
-        <TextField kind="sentence" label="Note" {...form.textField('note')} />
+        <TextField variant="sentence" label="Note" {...form.textField('note')} />
         <GameField
           gameId={form.values.gameId}
           onPick={(game) => suggest({ gameId: game?.id ?? null, date: dateFor(game, date) })}

@@ -15,7 +15,7 @@ export function GameMileage({ gameId }: { gameId: string }) {
         <TripRow key={trip.id} trip={trip} onItsGame />
       ))}
       <Button
-        kind="quiet"
+        variant="secondary"
         icon="car-outline"
         label="Add mileage"
         onPress={() => navigation.navigate('TripEditor', { gameId })}

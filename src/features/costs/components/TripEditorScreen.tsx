@@ -48,7 +48,7 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
       <Scroll>
         <GameField gameId={form.values.gameId} onPick={pickGame} />
         <TextField
-          kind="number"
+          variant="number"
           label={form.values.roundTrip ? 'Miles (one way)' : 'Miles'}
           hint={repeatsLastTrip ? 'As on your last trip there.' : undefined}
           {...form.textField('miles')}

@@ -33,7 +33,7 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
         <Fact name="Notes" value={member.notes} />
       </Card>
       {hasInvalidPhone(member) && (
-        <Notice kind="warning" message="This is not a valid phone number. It is kept as you entered it." />
+        <Notice variant="warning" message="This is not a valid phone number. It is kept as you entered it." />
       )}
       <DeleteButton
         what="crew member"

@@ -47,7 +47,7 @@ function CrewForm({ memberId, readPhone }: { memberId?: string; readPhone: typeo
       <Scroll>
         <TextField label="Name" {...form.textField('name')} />
         <TextField
-          kind="phone"
+          variant="phone"
           label="Phone"
           hint={
             typed &&
@@ -59,7 +59,7 @@ function CrewForm({ memberId, readPhone }: { memberId?: string; readPhone: typeo
         />
         <TextField label="Certification level" {...form.textField('level')} />
         <SportsField label="Sports" {...form.field('sports')} />
-        <TextField kind="notes" label="Notes" {...form.textField('notes')} />
+        <TextField variant="notes" label="Notes" {...form.textField('notes')} />
       </Scroll>
     </FormScreen>
   );

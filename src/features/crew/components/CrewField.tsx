@@ -29,7 +29,7 @@ export function CrewField({ value, onChange }: Pick<FieldProps<string[]>, 'value
   }
 
   const addButton = (
-    <Button kind="quiet" icon="person-add-outline" label="Add crew member" onPress={addMember} />
+    <Button variant="secondary" icon="person-add-outline" label="Add crew member" onPress={addMember} />
   );
 
   if (members.length === 0) return <Field label="Crew">{addButton}</Field>;

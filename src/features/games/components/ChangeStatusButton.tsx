@@ -10,7 +10,7 @@ export function ChangeStatusButton({ gameBalance, grow }: { gameBalance: GameBal
   const { request, warning } = useGameSave(gameBalance, saveGame);
   return (
     <>
-      <Button grow={grow} kind="quiet" label="Change status" onPress={() => setOpen(true)} />
+      <Button grow={grow} variant="secondary" label="Change status" onPress={() => setOpen(true)} />
       {open && <StatusSheet game={gameBalance.game} onChosen={request} onClosed={() => setOpen(false)} />}
       {warning}
     </>

@@ -68,13 +68,13 @@ export function FeeAndPayerSheet({ gameIds, onSaved, onClosed }: Props) {
       holdsDraft={form.changed}
       footer={
         <>
-          {warning && <Notice kind="warning" message={warning} />}
+          {warning && <Notice variant="warning" message={warning} />}
           <Button label="Save" onPress={save} />
         </>
       }
     >
       <TextField
-        kind="number"
+        variant="number"
         label="Fee"
         hint="For each game"
         placeholder={UNCHANGED}

@@ -20,7 +20,7 @@ export function FeeFields({ form, gameId }: { form: Form<GameDraft>; gameId: str
   const fee = readOrNull(feeSchema, form.values.fee);
   return (
     <View className="gap-2">
-      <TextField kind="number" label="Fee" placeholder="0.00" {...form.textField('fee')} />
+      <TextField variant="number" label="Fee" placeholder="0.00" {...form.textField('fee')} />
       {lastFee !== undefined && (
         <View className="flex-row flex-wrap items-center gap-x-3">
           <Chip

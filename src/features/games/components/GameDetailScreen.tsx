@@ -40,7 +40,7 @@ export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'
           <ChangeStatusButton grow gameBalance={gameBalance} />
           <Button
             grow
-            kind="quiet"
+            variant="secondary"
             label="Add another"
             onPress={() => navigation.navigate('GameEditor', { followsGameId: gameId })}
           />

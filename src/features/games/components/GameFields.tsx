@@ -74,7 +74,7 @@ export function GameFields({ form, saved, follows }: Props) {
         onChange={chooseStatus}
       />
       <CrewField {...form.field('crewIds')} />
-      <TextField kind="notes" label="Notes" {...form.textField('notes')} />
+      <TextField variant="notes" label="Notes" {...form.textField('notes')} />
     </>
   );
 }

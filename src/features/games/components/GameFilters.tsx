@@ -20,7 +20,7 @@ export function GameFilters({ filter, onChange }: Props) {
     <View className="gap-2 border-b border-raised px-4 py-3">
       <TextField
         unlabelled
-        kind="search"
+        variant="search"
         label="Search games"
         placeholder="Search teams, places, levels, payers"
         value={search}

@@ -31,25 +31,25 @@ export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
         advice="Add a game, or import your assignments from a calendar or a file."
       >
         <Button label="Add your first game" onPress={addGame} />
-        <Button kind="quiet" label="Import" onPress={() => navigation.navigate('Import')} />
+        <Button variant="secondary" label="Import" onPress={() => navigation.navigate('Import')} />
       </EmptyState>
     ) : (
       <EmptyState icon="search-outline" title="No games match">
-        <Button kind="quiet" label="Clear search and filters" onPress={() => setFilter(NO_FILTER)} />
+        <Button variant="secondary" label="Clear search and filters" onPress={() => setFilter(NO_FILTER)} />
       </EmptyState>
     );
 
   const action = selecting ? (
     <View className="max-w-[50%] flex-row flex-wrap justify-end">
       {chosen.length > 0 && chosen.length === listed.length ? (
-        <Button kind="link" label="Select none" onPress={selection.tickNone} />
+        <Button variant="link" label="Select none" onPress={selection.tickNone} />
       ) : (
-        <Button kind="link" label="Select all" onPress={selection.tickAll} />
+        <Button variant="link" label="Select all" onPress={selection.tickAll} />
       )}
-      <Button kind="link" label="Done" onPress={selection.end} />
+      <Button variant="link" label="Done" onPress={selection.end} />
     </View>
   ) : (
-    balances.length > 0 && <Button kind="link" label="Select" onPress={selection.tickNone} />
+    balances.length > 0 && <Button variant="link" label="Select" onPress={selection.tickNone} />
   );
 
   return (

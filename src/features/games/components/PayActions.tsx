@@ -21,7 +21,7 @@ export function PayActions({ gameBalance }: { gameBalance: GameBalance }) {
     <>
       <Button
         grow
-        kind={canComplete || balance === 0 ? 'quiet' : 'main'}
+        variant={canComplete || balance === 0 ? 'secondary' : 'primary'}
         label="Add payment"
         onPress={() => setPaying({})}
       />

@@ -49,12 +49,12 @@ export function SelectionActions({ chosen, onDone }: Props) {
   return (
     <View className="flex-1 gap-2">
       <View className="flex-row gap-2">
-        <Button {...action} kind="quiet" label="Set fee and payer" onPress={() => setSheet('terms')} />
+        <Button {...action} variant="secondary" label="Set fee and payer" onPress={() => setSheet('terms')} />
         <Button {...action} label="Mark played" onPress={markPlayed} />
       </View>
       <View className="flex-row gap-2">
-        <Button {...action} kind="destructive" label="Delete" onPress={() => setSheet('delete')} />
-        <Button {...action} kind="quiet" label="Record payment" onPress={recordPayment} />
+        <Button {...action} variant="destructive" label="Delete" onPress={() => setSheet('delete')} />
+        <Button {...action} variant="secondary" label="Record payment" onPress={recordPayment} />
       </View>
       {sheet === 'terms' && <FeeAndPayerSheet gameIds={ids} onSaved={onDone} onClosed={closeSheet} />}
       {sheet === 'delete' && <DeleteGamesSheet balances={chosen} onDeleted={onDone} onClosed={closeSheet} />}

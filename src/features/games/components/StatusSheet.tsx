@@ -84,7 +84,7 @@ export function StatusSheet({ game, onChosen, onClosed }: Props) {
             <>
               <Text tone="muted">A completed game goes back to scheduled only in the editor.</Text>
               <Button
-                kind="quiet"
+                variant="secondary"
                 label="Open the editor"
                 onPress={() => sheet.close(() => navigation.navigate('GameEditor', { gameId: game.id }))}
               />

@@ -22,7 +22,7 @@ export function FeeEntry({ typed, onType, onSave }: Props) {
     <View className="w-[104px] gap-2">
       <TextField
         unlabelled
-        kind="number"
+        variant="number"
         label="Fee"
         placeholder="Fee"
         value={typed}

@@ -28,8 +28,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   // The everyday destinations stay under the thumb, however long the page gets.
   const footer = (
     <>
-      <Button grow kind="quiet" label="Games" onPress={() => navigation.navigate('Games')} />
-      <Button grow kind="quiet" label="Money" onPress={openMoney} />
+      <Button grow variant="secondary" label="Games" onPress={() => navigation.navigate('Games')} />
+      <Button grow variant="secondary" label="Money" onPress={openMoney} />
       <Button grow label="Add game" onPress={addGame} />
     </>
   );

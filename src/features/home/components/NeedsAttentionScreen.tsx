@@ -45,7 +45,7 @@ export function NeedsAttentionScreen() {
         {gap.missing === 'date' ? (
           <ChangeStatusButton gameBalance={gap.gameBalance} />
         ) : (
-          <Button kind="quiet" icon="checkmark" label="Played" onPress={() => markPlayed([id])} />
+          <Button variant="secondary" icon="checkmark" label="Played" onPress={() => markPlayed([id])} />
         )}
       </View>
     );

@@ -43,7 +43,7 @@ export function AddFeedCard({ sport, busy, failure, onAdd }: Props) {
         From a calendar feed
       </Text>
       <TextField
-        kind="url"
+        variant="url"
         label="Feed URL"
         placeholder="https:// or webcal://"
         hint={HINT}
@@ -52,7 +52,7 @@ export function AddFeedCard({ sport, busy, failure, onAdd }: Props) {
         onChange={setText}
       />
       <SportField label="Sport" {...sport} />
-      <Button kind="quiet" icon="add" label="Add feed" busy={busy} onPress={add} />
+      <Button variant="secondary" icon="add" label="Add feed" busy={busy} onPress={add} />
     </Card>
   );
 }

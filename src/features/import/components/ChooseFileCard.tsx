@@ -26,7 +26,7 @@ export function ChooseFileCard({ onOpened }: { onOpened: (opened: Opened) => voi
           Reading the file… {Math.round(shareRead * 100)}%
         </Text>
       )}
-      {!!problem && <Notice kind="error" message={problem} />}
+      {!!problem && <Notice variant="error" message={problem} />}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ export function FeedCard({ feed, fetching, onRefresh, onRemove }: Props) {
         </Text>
       )}
       <Button
-        kind="quiet"
+        variant="secondary"
         icon="refresh"
         label={lastError ? 'Retry refresh' : 'Refresh'}
         busy={fetching}

@@ -54,7 +54,7 @@ export function PreviewRow({ line, sport, choice, onTick }: Props) {
             </Text>
           ))}
           {standing === 'doubtful' && !addsAnother && (
-            <Button kind="link" label="Add as another game" onPress={() => onTick('add')} />
+            <Button variant="link" label="Add as another game" onPress={() => onTick('add')} />
           )}
         </View>
       )}

@@ -52,10 +52,10 @@ export function PreviewStep({
 
   const footer = (
     <View className="flex-1 gap-2">
-      {excess > 0 && <Notice kind="error" message={`${OVER_THE_CAP} Untick ${excess}.`} />}
+      {excess > 0 && <Notice variant="error" message={`${OVER_THE_CAP} Untick ${excess}.`} />}
       <View className="flex-row gap-3">
         <View className="flex-1 flex-row">
-          <Button grow kind="quiet" label="Not now" onPress={onClosed} />
+          <Button grow variant="secondary" label="Not now" onPress={onClosed} />
         </View>
         <View className="flex-[2] flex-row">
           <Button
@@ -78,12 +78,15 @@ export function PreviewStep({
         header={
           <>
             {reading.rows.some((row) => !row.sport) && <SportField label="Sport" {...sport} />}
-            {!!reading.warning && <Notice kind="warning" message={reading.warning} />}
+            {!!reading.warning && <Notice variant="warning" message={reading.warning} />}
             {csv && (
               <TableOptions csv={csv} totals={excess <= 0 && <PlanTotals plan={plan} />} {...tableActions} />
             )}
             {gone.length > 0 && (
-              <Notice kind="warning" message={`No longer in this feed, and left as they are:${goneList}`} />
+              <Notice
+                variant="warning"
+                message={`No longer in this feed, and left as they are:${goneList}`}
+              />
             )}
             {left > 0 && <Notice message={`${OVER_THE_CAP} Import again to reach the ${left} left.`} />}
             <SectionHeading title="Games" link={lines.some(startsTicked) ? tickAllOrNone : undefined} />

@@ -32,7 +32,7 @@ export function SourceStep({ sport, addedIds, onOpened }: Props) {
       <Text className="flex-1 tabular-nums">
         Fetching the feed…{fetching.bytes > 0 && ` ${Math.ceil(fetching.bytes / 1024)} KB`}
       </Text>
-      <Button kind="link" label="Stop" onPress={stop} />
+      <Button variant="link" label="Stop" onPress={stop} />
     </View>
   );
 

@@ -58,16 +58,18 @@ export function PayerScreen({ navigation, route }: ScreenProps<'Payer'>) {
         <Fact name="Not marked played, so not owed yet" value={money(unmarkedDue)} tone="muted" />
       )}
       <View className="flex-row gap-2.5">
-        {owed > 0 && <Button grow kind="quiet" label="Write off" onPress={() => setSheet('writeOff')} />}
+        {owed > 0 && (
+          <Button grow variant="secondary" label="Write off" onPress={() => setSheet('writeOff')} />
+        )}
         {name !== '' && games.length > 0 && (
-          <Button grow kind="quiet" label="Rename" onPress={() => setSheet('rename')} />
+          <Button grow variant="secondary" label="Rename" onPress={() => setSheet('rename')} />
         )}
       </View>
     </Card>
   );
   const footer = games.some(({ balance }) => balance > 0) && (
     <>
-      {owed > 0 && <Button grow kind="quiet" label="Send reminder" onPress={remind} />}
+      {owed > 0 && <Button grow variant="secondary" label="Send reminder" onPress={remind} />}
       <Button
         grow
         label="Record payment"

@@ -23,7 +23,7 @@ export function OnboardingScreen() {
             </Text>
             <Text tone="muted">Your games, fees and payments, kept on this device. No account needed.</Text>
           </View>
-          <RestoreBackupButton kind="link" />
+          <RestoreBackupButton variant="link" />
           <PreferenceFields form={form} />
         </Scroll>
       </Rejections>

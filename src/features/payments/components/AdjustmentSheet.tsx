@@ -84,7 +84,7 @@ export function AdjustmentSheet({ gameBalance, adjustment, onClosed }: Props) {
         nameOf={(option) => ADJUSTMENT_NAMES[option]}
         {...form.field('kind')}
       />
-      <TextField kind="number" label="Amount" {...form.textField('amount')} />
+      <TextField variant="number" label="Amount" {...form.textField('amount')} />
       {usual.length > 0 && (
         <ChipRow>
           {usual.map(([name, cents]) => (
@@ -97,13 +97,13 @@ export function AdjustmentSheet({ gameBalance, adjustment, onClosed }: Props) {
           ))}
         </ChipRow>
       )}
-      <TextField kind="sentence" label="Note" {...form.textField('note')} />
+      <TextField variant="sentence" label="Note" {...form.textField('note')} />
       {saved.paymentId !== null && (
         <Notice message="This came with a payment, and changes or goes when that payment does." />
       )}
       {adjustment && (
         <Button
-          kind="destructive"
+          variant="destructive"
           icon="trash-outline"
           label="Delete adjustment"
           onPress={() => sheet.close(() => deleteEntry('adjustments', saved.id))}

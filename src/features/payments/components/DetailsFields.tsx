@@ -26,7 +26,7 @@ export function DetailsFields({ form, amount }: Props) {
         <DateTimeField mode="date" label="Date" {...paidOn} />
       </FieldPair>
       {paidOn.value > today && (
-        <Notice kind="warning" message="This date is after today. You can still save it." />
+        <Notice variant="warning" message="This date is after today. You can still save it." />
       )}
       <ChipField
         label="Method"
@@ -34,7 +34,7 @@ export function DetailsFields({ form, amount }: Props) {
         nameOf={(method) => METHOD_NAMES[method]}
         {...form.field('method')}
       />
-      <TextField kind="sentence" label="Note" placeholder="Check number" {...form.textField('note')} />
+      <TextField variant="sentence" label="Note" placeholder="Check number" {...form.textField('note')} />
     </>
   );
 }

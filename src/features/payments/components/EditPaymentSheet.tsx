@@ -31,7 +31,7 @@ export function EditPaymentSheet({ payment, onClosed }: { payment: Payment; onCl
                 message={`Part of a ${money(totalAmount(shares))} ${noun} for ${pluralize(shares.length, 'game')}. The date, method and note apply to all of it.`}
               />
               <Button
-                kind="quiet"
+                variant="secondary"
                 icon="create-outline"
                 label={`Edit whole ${noun}`}
                 onPress={() => sheet.close(() => navigation.navigate('RecordPayment', { batchId }))}
@@ -39,14 +39,14 @@ export function EditPaymentSheet({ payment, onClosed }: { payment: Payment; onCl
             </>
           )}
           <Button
-            kind="destructive"
+            variant="destructive"
             icon="trash-outline"
             label="Delete payment"
             onPress={() => sheet.close(() => deletePayment(id))}
           />
           {batchId !== null && shares.length > 1 && (
             <Button
-              kind="destructive"
+              variant="destructive"
               icon="trash-outline"
               label={`Delete whole ${noun}`}
               onPress={() => sheet.close(() => deleteReceipt(batchId))}

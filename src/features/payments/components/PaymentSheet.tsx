@@ -55,7 +55,7 @@ export function PaymentSheet(props: Props) {
         </>
       }
     >
-      <DetailsFields form={form} amount={<TextField kind="number" label="Amount" {...amountField} />} />
+      <DetailsFields form={form} amount={<TextField variant="number" label="Amount" {...amountField} />} />
       {children?.(sheet)}
     </Sheet>
   );

@@ -54,13 +54,13 @@ export function ReceiptDetailScreen({ navigation, route }: ScreenProps<'ReceiptD
     <>
       <Button
         grow
-        kind="destructive"
+        variant="destructive"
         label={`Delete ${receiptNoun(lead)}`}
         onPress={() => deleteReceipt(batchId)}
       />
       <Button
         grow
-        kind="quiet"
+        variant="secondary"
         label="Edit"
         onPress={() => navigation.navigate('RecordPayment', { batchId })}
       />

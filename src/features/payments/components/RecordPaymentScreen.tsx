@@ -73,7 +73,7 @@ function ReceiptEditor({ source, onSaved }: { source: ReceiptSource; onSaved: ()
       subtitle={payersOf(source)}
       form={form}
       saveLabel="Save payment"
-      summary={problem ? <Notice kind="error" message={problem} /> : <Outcome form={form} plan={plan} />}
+      summary={problem ? <Notice variant="error" message={problem} /> : <Outcome form={form} plan={plan} />}
       onSave={save}
     >
       <List
@@ -81,7 +81,10 @@ function ReceiptEditor({ source, onSaved }: { source: ReceiptSource; onSaved: ()
         keyOf={({ gameBalance }) => gameBalance.game.id}
         header={
           <>
-            <DetailsFields form={form} amount={<TextField kind="number" label="Amount" {...amountField} />} />
+            <DetailsFields
+              form={form}
+              amount={<TextField variant="number" label="Amount" {...amountField} />}
+            />
             {completed > 0 && (
               <Notice
                 message={`Saving also completes ${pluralize(completed, 'game')} that ${completed === 1 ? 'is' : 'are'} still scheduled.`}

@@ -60,7 +60,7 @@ export function ShareRow({ line, onToggle, onTypeShare }: Props) {
         <View style={{ width: 112 * fontScale }}>
           <TextField
             unlabelled
-            kind="number"
+            variant="number"
             label={`Share for ${title}`}
             value={typed ?? centsText(share)}
             error={error}

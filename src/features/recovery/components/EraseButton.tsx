@@ -17,8 +17,8 @@ export function EraseButton({ label }: { label: string }) {
 
   return (
     <>
-      {!!problem && <Notice kind="error" message={problem} />}
-      <Button kind="destructive" icon="trash-outline" label={label} onPress={() => setTyped('')} />
+      {!!problem && <Notice variant="error" message={problem} />}
+      <Button variant="destructive" icon="trash-outline" label={label} onPress={() => setTyped('')} />
       {typed !== undefined && (
         <ConfirmSheet
           destructive
@@ -29,7 +29,7 @@ export function EraseButton({ label }: { label: string }) {
           onConfirm={erase}
           onClosed={() => setTyped(undefined)}
         >
-          <TextField kind="code" label="Type DELETE to confirm" value={typed} onChange={setTyped} />
+          <TextField variant="code" label="Type DELETE to confirm" value={typed} onChange={setTyped} />
         </ConfirmSheet>
       )}
     </>

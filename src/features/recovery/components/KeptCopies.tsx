@@ -26,7 +26,7 @@ export function KeptCopies({ onRestored }: { onRestored?: () => void }) {
       {rawData.map((copy) => (
         <Button
           key={copy.name}
-          kind="quiet"
+          variant="secondary"
           icon="download-outline"
           label={`Save the raw data set aside on ${momentOf(copy)}`}
           onPress={() => offerFile(RAW_DATA_FILE, 'application/json', () => readCopy(copy))}

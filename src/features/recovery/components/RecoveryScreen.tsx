@@ -42,7 +42,7 @@ export function RecoveryScreen({ trouble, salvage }: { trouble: Trouble; salvage
   const [safetyCopy] = useCopies('safety-copy');
   const canSalvage = trouble.kind !== 'newer' && holdsRecords(salvage.records);
   const first = firstStep(trouble, canSalvage, safetyCopy !== undefined);
-  const kindOf = (step: typeof first) => (step === first ? 'main' : 'quiet');
+  const variantOf = (step: typeof first) => (step === first ? 'primary' : 'secondary');
   return (
     <Frame testID="recovery">
       <Scroll>
@@ -53,7 +53,7 @@ export function RecoveryScreen({ trouble, salvage }: { trouble: Trouble; salvage
         />
         {canSalvage && (
           <RestoreButton
-            kind={kindOf('salvage')}
+            variant={variantOf('salvage')}
             icon="construct-outline"
             label="Open what can be read"
             read={async () => salvage}
@@ -61,17 +61,17 @@ export function RecoveryScreen({ trouble, salvage }: { trouble: Trouble; salvage
         )}
         {safetyCopy && (
           <RestoreButton
-            kind={kindOf('safetyCopy')}
+            variant={variantOf('safetyCopy')}
             icon="shield-checkmark-outline"
             label={`Restore the safety copy of ${formatDay(safetyCopy.madeAt)}`}
             read={() => readCopy(safetyCopy).then(readRestorable)}
           />
         )}
-        <Button kind={kindOf('retry')} icon="refresh-outline" label="Try again" onPress={openRecords} />
+        <Button variant={variantOf('retry')} icon="refresh-outline" label="Try again" onPress={openRecords} />
         <RestoreBackupButton />
         <KeptCopies />
         <Button
-          kind={kindOf('backup')}
+          variant={variantOf('backup')}
           icon="download-outline"
           label="Save the raw data to a file"
           onPress={() => offerFile(RAW_DATA_FILE, 'application/json', rawStoredData)}

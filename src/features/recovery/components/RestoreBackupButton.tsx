@@ -9,6 +9,6 @@ async function pickBackup() {
   return file ? readRestorable(await file.text()) : undefined;
 }
 
-export function RestoreBackupButton(props: { kind?: ButtonProps['kind']; onRestored?: () => void }) {
+export function RestoreBackupButton(props: { variant?: ButtonProps['variant']; onRestored?: () => void }) {
   return <RestoreButton icon="folder-open-outline" label="Restore a backup" read={pickBackup} {...props} />;
 }

@@ -5,14 +5,14 @@ import { Button, type ButtonProps } from '@/shared/components/ui/Button';
 import type { Restorable } from '../utils/restorable';
 import { RestoreSheet } from './RestoreSheet';
 
-interface Props extends Pick<ButtonProps, 'kind' | 'icon' | 'label'> {
+interface Props extends Pick<ButtonProps, 'variant' | 'icon' | 'label'> {
   /** Gives nothing when the user backs out. */
   read: () => Promise<Restorable | undefined>;
   onRestored?: () => void;
 }
 
 /** Reads records from somewhere, shows what they hold, and restores them on a yes. */
-export function RestoreButton({ read, onRestored, kind = 'quiet', ...button }: Props) {
+export function RestoreButton({ read, onRestored, variant = 'secondary', ...button }: Props) {
   const [{ restorable, problem }, setResult] = useState<{ restorable?: Restorable; problem?: string }>({});
 
   const open = () =>
@@ -24,8 +24,8 @@ export function RestoreButton({ read, onRestored, kind = 'quiet', ...button }: P
 
   return (
     <>
-      <Button kind={kind} {...button} onPress={open} />
-      {!!problem && <Notice kind="error" message={problem} />}
+      <Button variant={variant} {...button} onPress={open} />
+      {!!problem && <Notice variant="error" message={problem} />}
       {restorable && (
         <RestoreSheet restorable={restorable} onRestored={onRestored} onClosed={() => setResult({})} />
       )}

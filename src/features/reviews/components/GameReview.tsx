@@ -16,7 +16,7 @@ export function GameReview({ game }: { game: Game }) {
     <View className="gap-2">
       <SectionHeading title="Review" note={played ? state : 'Complete the game first'} />
       <Button
-        kind="quiet"
+        variant="secondary"
         icon="star-outline"
         label={review ? 'Open review' : 'Start review'}
         disabled={!played}

@@ -75,7 +75,7 @@ function ReviewForm({ game, saved }: { game: Game; saved: Review | undefined }) 
               />
               <TextField
                 unlabelled
-                kind="notes"
+                variant="notes"
                 label={`Comment on question ${answers.indexOf(answer) + 1}`}
                 placeholder="Comment (optional)"
                 {...answerField(answer, 'comment')}
@@ -83,7 +83,7 @@ function ReviewForm({ game, saved }: { game: Game; saved: Review | undefined }) 
             </>
           )}
         </AnswersByScope>
-        <TextField kind="notes" label="Overall note" {...form.field('overallNote')} />
+        <TextField variant="notes" label="Overall note" {...form.field('overallNote')} />
       </Scroll>
     </FormScreen>
   );

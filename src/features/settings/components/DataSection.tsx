@@ -32,12 +32,12 @@ export function DataSection({ onRestored }: { onRestored: () => void }) {
       />
       <SectionHeading title="Your data" />
       <Button
-        kind="quiet"
+        variant="secondary"
         icon="share-outline"
         label="Export CSV"
         onPress={() => navigation.navigate('Export')}
       />
-      <Button kind="quiet" icon="save-outline" label="Save a backup" onPress={saveBackup} />
+      <Button variant="secondary" icon="save-outline" label="Save a backup" onPress={saveBackup} />
       <RestoreBackupButton onRestored={onRestored} />
       <KeptCopies onRestored={onRestored} />
       <EraseButton label="Delete all data" />

@@ -46,10 +46,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   const footer = (
     <>
-      <Button grow kind="quiet" label={isPro ? 'Done' : 'Not now'} onPress={navigation.goBack} />
+      <Button grow variant="secondary" label={isPro ? 'Done' : 'Not now'} onPress={navigation.goBack} />
       <Button
         grow
-        kind="quiet"
+        variant="secondary"
         label="Restore"
         busy={busy}
         onPress={() => attempt(() => billing.restore(), notFound)}
@@ -67,7 +67,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       <Scroll>
         {!isPro && completing > 1 && (
           <Notice
-            kind="warning"
+            variant="warning"
             message={`This would complete ${completing} games, more than you have free. Nothing is changed yet.`}
           />
         )}

@@ -31,10 +31,10 @@ export function ConfirmSheet(props: Props) {
       tone={destructive ? 'red' : 'yellow'}
       footer={
         <View className="flex-row gap-3">
-          <Button grow kind="quiet" label={cancelLabel} onPress={sheet.close} />
+          <Button grow variant="secondary" label={cancelLabel} onPress={sheet.close} />
           <Button
             grow
-            kind={destructive ? 'confirmLoss' : 'main'}
+            variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
             disabled={disabled}
             onPress={() => sheet.close(props.onConfirm)}
@@ -44,7 +44,7 @@ export function ConfirmSheet(props: Props) {
     >
       <Text tone="muted">{message}</Text>
       {props.alternatives?.map(({ label, onPress }, index) => (
-        <Button key={index} kind="quiet" label={label} onPress={() => sheet.close(onPress)} />
+        <Button key={index} variant="secondary" label={label} onPress={() => sheet.close(onPress)} />
       ))}
       {children}
     </Sheet>

@@ -14,7 +14,7 @@ export function DeleteButton({ what, consequence, alternatives, onDelete }: Prop
   return (
     <>
       <Button
-        kind="destructive"
+        variant="destructive"
         icon="trash-outline"
         label={`Delete ${what}`}
         onPress={() => setAsking(true)}

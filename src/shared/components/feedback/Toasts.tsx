@@ -27,7 +27,7 @@ function ToastAt({ slot }: { slot: ToastSlot }) {
       <Text role="alert" className="flex-1 py-3">
         {toast.message}
       </Text>
-      {toast.action && <Button kind="link" label={toast.action.label} onPress={toast.action.run} />}
+      {toast.action && <Button variant="link" label={toast.action.label} onPress={toast.action.run} />}
       <IconButton label="Dismiss" icon="close" onPress={() => dismissToast(slot)} />
     </View>
   );

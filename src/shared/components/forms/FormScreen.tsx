@@ -34,7 +34,7 @@ export function FormScreen({ title, subtitle, form, saveLabel = 'Save', summary,
         </Text>
       )}
       <View className="flex-row gap-3">
-        <Button grow kind="quiet" label="Cancel" onPress={navigation.goBack} />
+        <Button grow variant="secondary" label="Cancel" onPress={navigation.goBack} />
         <Button grow label={saveLabel} onPress={onSave} />
       </View>
     </View>

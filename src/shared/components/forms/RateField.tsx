@@ -11,7 +11,7 @@ export function RateField({ currency, hint, ...field }: TextFieldProps & { curre
   return (
     <TextField
       {...field}
-      kind="number"
+      variant="number"
       unit={`${currency} per mile`}
       hint={[example, hint].filter(Boolean).join(' ')}
     />

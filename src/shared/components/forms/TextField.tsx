@@ -11,7 +11,7 @@ const SELECT_ON_FOCUS: TextInputProps =
     ? { onFocus: ({ target }) => (target as unknown as HTMLInputElement).select() }
     : { selectTextOnFocus: true };
 
-const KINDS = {
+const VARIANTS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   sentence: {},
   // iOS lifts a multiline input above the keyboard only if the input does not scroll by itself.
@@ -35,7 +35,7 @@ const KINDS = {
 } satisfies Record<string, TextInputProps>;
 
 export interface TextFieldProps extends FieldProps<string> {
-  kind?: keyof typeof KINDS;
+  variant?: keyof typeof VARIANTS;
   placeholder?: string;
   /** Stands after the box. */
   unit?: string;
@@ -54,7 +54,7 @@ export function TextField(props: TextFieldProps) {
     onChange,
     error,
     hint,
-    kind = 'name',
+    variant = 'name',
     placeholder,
     unit,
     unlabelled,
@@ -75,8 +75,8 @@ export function TextField(props: TextFieldProps) {
       returnKeyType={last ? 'done' : 'next'}
       submitBehavior={last ? 'blurAndSubmit' : 'submit'}
       onSubmitEditing={last ? onDone : focusNext}
-      className={`${inputBox(error)} ${INPUT_TEXT} ${kind === 'notes' ? 'min-h-24 py-3' : ''}`}
-      {...KINDS[kind]}
+      className={`${inputBox(error)} ${INPUT_TEXT} ${variant === 'notes' ? 'min-h-24 py-3' : ''}`}
+      {...VARIANTS[variant]}
     />
   );
   return (

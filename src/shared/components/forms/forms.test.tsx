@@ -8,7 +8,7 @@ function Sample({ hasNote }) {
   const form = useForm({ amount: '', method: 'cash', note: '' }, v.any());
   return (
     <>
-      <TextField kind="number" label="Amount" {...form.textField('amount')} />
+      <TextField variant="number" label="Amount" {...form.textField('amount')} />
       {hasNote && <TextField label="Note" {...form.textField('note')} />}
     </>
   );

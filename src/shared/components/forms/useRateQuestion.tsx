@@ -27,7 +27,12 @@ function RateSheet({ rateCents, currency, onAnswer, onClosed }: Question & { onC
       tone="yellow"
       footer={
         <View className="flex-row gap-3">
-          <Button grow kind="quiet" label={`Keep ${rateText(rateCents)}`} onPress={answer(rateCents)} />
+          <Button
+            grow
+            variant="secondary"
+            label={`Keep ${rateText(rateCents)}`}
+            onPress={answer(rateCents)}
+          />
           <Button grow label={`Use ${rateText(asCents)}`} onPress={answer(asCents)} />
         </View>
       }

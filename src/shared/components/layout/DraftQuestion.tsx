@@ -26,8 +26,8 @@ export function DraftQuestion({ onKeep, onDiscard }: { onKeep: () => void; onDis
         Discard changes?
       </Text>
       <View className="flex-row gap-3">
-        <Button grow kind="quiet" label="Keep editing" onPress={onKeep} />
-        <Button grow kind="confirmLoss" label="Discard" onPress={onDiscard} />
+        <Button grow variant="secondary" label="Keep editing" onPress={onKeep} />
+        <Button grow variant="danger" label="Discard" onPress={onDiscard} />
       </View>
     </>
   );

@@ -4,18 +4,18 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const KINDS = {
-  main: { surface: 'bg-lime', tone: 'page' },
-  quiet: { surface: 'bg-raised', tone: 'white' },
+const VARIANTS = {
+  primary: { surface: 'bg-lime', tone: 'page' },
+  secondary: { surface: 'bg-raised', tone: 'white' },
   link: { surface: '', tone: 'lime' },
   destructive: { surface: 'bg-alarm/10', tone: 'red' },
-  confirmLoss: { surface: 'bg-alarm', tone: 'page' },
+  danger: { surface: 'bg-alarm', tone: 'page' },
 } as const;
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  kind?: keyof typeof KINDS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
@@ -24,8 +24,17 @@ export interface ButtonProps {
   testID?: string;
 }
 
-export function Button({ label, onPress, kind = 'main', icon, disabled, busy, grow, testID }: ButtonProps) {
-  const { surface, tone } = KINDS[kind];
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  disabled,
+  busy,
+  grow,
+  testID,
+}: ButtonProps) {
+  const { surface, tone } = VARIANTS[variant];
   return (
     <Tappable
       role="button"

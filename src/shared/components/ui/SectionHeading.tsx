@@ -19,7 +19,7 @@ export function SectionHeading({ title, note, link }: Props) {
           {note}
         </Text>
       )}
-      {link && <Button kind="link" {...link} />}
+      {link && <Button variant="link" {...link} />}
     </View>
   );
 }
