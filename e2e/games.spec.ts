@@ -138,6 +138,30 @@ test('Games runs in date order, and opens on today under its month among 2,500',
   expect(await list.evaluate((element) => element.isConnected)).toBe(true);
 });
 
+test('Games shows its rows when a filter, a jump or an Undo takes it to its top', async ({ page }) => {
+  const games = Array.from({ length: 120 }, (_, index) =>
+    aGame({
+      homeTeam: `Hosts ${index - 50}`,
+      startAt: at(index - 50, 18),
+      status: index < 60 ? 'completed' : 'scheduled',
+    }),
+  );
+  await openApp(page, recordsWith({ games }));
+  const today = button(page, /Hosts 10 /);
+  for (const taps of [['Games'], ['Scheduled'], ['Scheduled']]) {
+    await tap(page, ...taps);
+    await expect(today).toBeInViewport();
+  }
+  await today.hover();
+  await page.mouse.wheel(0, -100_000);
+  await expect(button(page, /Hosts -50 /)).toBeInViewport();
+
+  await tap(page, 'Select', 'Select all', 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await tap(page, 'Undo');
+  await expect(today).toBeInViewport();
+});
+
 test('a rejected save scrolls to the field that is wrong, each time', async ({ page }) => {
   await openApp(page, recordsWith());
   await tap(page, 'Add game');

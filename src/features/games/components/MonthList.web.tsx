@@ -32,6 +32,8 @@ export function MonthList({ listing, renderEntry, empty, opening, reopensOn }: M
       offsets.findIndex((offset) => offset >= lastTop),
     );
   });
+  // At offset 0 FlatList takes it that it has yet to reach its first index, and would draw nothing.
+  const [backAtTop, setBackAtTop] = useState(false);
   const reopen = useEffectEvent(() =>
     list.current?.scrollToOffset({ offset: offsets[opening] ?? 0, animated: false }),
   );
@@ -42,7 +44,8 @@ export function MonthList({ listing, renderEntry, empty, opening, reopensOn }: M
       ref={list}
       data={listing.entries}
       stickyHeaderIndices={listing.headingIndices}
-      initialScrollIndex={firstDrawn}
+      initialScrollIndex={backAtTop ? undefined : firstDrawn}
+      onScroll={({ nativeEvent }) => setBackAtTop(nativeEvent.contentOffset.y <= 0)}
       contentOffset={UNSCROLLED}
       keyExtractor={keyOfEntry}
       getItemLayout={(_, index) => {

@@ -14,7 +14,7 @@ interface Props {
   balances: GameBalance[];
   selection: Selection;
   empty: ReactElement;
-  /** The list goes back to today whenever this changes. */
+  /** The list goes back to today whenever this changes, or an empty list fills. */
   reopensOn: unknown;
 }
 
@@ -42,7 +42,7 @@ export function MonthlyGameList({ balances, selection: { ticked, toggle }, empty
       renderEntry={renderEntry}
       empty={<View className="p-4">{empty}</View>}
       opening={openingIndex(listing.entries, useToday())}
-      reopensOn={reopensOn}
+      reopensOn={balances.length > 0 && reopensOn}
     />
   );
 }
