@@ -31,7 +31,7 @@ export const describeContents = (records: Records) =>
 export function describeLoss({ name, count }: Loss, kept: Records): string {
   if (name === 'settings') return 'your settings (check the currency and the mileage rate afterward)';
   if (name === 'entitlement')
-    return 'the record of your subscription (Restore, under Subscription, brings it back)';
+    return 'the record of your subscription (see Subscription in Settings afterward)';
   if (count !== null) return pluralize(count, NOUNS[name]);
   return `${kept[name].length > 0 ? 'some' : 'all'} ${NOUNS[name]}s`;
 }
