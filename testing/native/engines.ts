@@ -54,6 +54,8 @@ export function scriptOf(entry: string, job: unknown) {
     bundle: true,
     write: false,
     target: 'es2016',
+    // esbuild's own spread is slow, and would pad every timing.
+    supported: { 'object-rest-spread': true },
   }).outputFiles;
   return `var JOB_JSON = ${JSON.stringify(JSON.stringify(job))};\n${script?.text}`;
 }

@@ -1,6 +1,13 @@
 // Outline drawings on a 24 by 24 grid.
 import type { SportCode } from '@/domain/records';
 
+export const PEN = {
+  fill: 'none',
+  strokeWidth: 1.5,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+
 const circle = (x: number, y: number, r: number) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 const BALL = circle(12, 12, 9.5);

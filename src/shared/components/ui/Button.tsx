@@ -42,8 +42,8 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-2 py-1 ${surface} ${
-        grow ? 'flex-1' : ''
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl py-1 ${surface} ${
+        grow ? 'flex-1 px-2' : variant === 'link' ? 'px-2' : 'px-4'
       } ${disabled ? 'opacity-50' : 'active:opacity-80'}`}
     >
       {busy ? (

@@ -1,4 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
+import { PEN } from '../../styles/drawings';
 
 export interface OutlineProps {
   /** SVG path data on a 24 by 24 grid. */
@@ -10,14 +11,7 @@ export interface OutlineProps {
 export function Outline({ path, size, color }: OutlineProps) {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-      <Path
-        d={path}
-        fill="none"
-        stroke={color}
-        strokeWidth={1.5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <Path d={path} stroke={color} {...PEN} />
     </Svg>
   );
 }
