@@ -120,6 +120,18 @@ function flows(platform, engine) {
     assert.deepEqual({ ...records, entitlement: null }, { ...before, entitlement: null });
   });
 
+  test('Games follows its filters, a search and an Undo through ten years', async () => {
+    await launch(deviceWith(tourRecords(2500)), [
+      ...taps('Games', 'Scheduled'),
+      see(/^Our Lady/),
+      tap('Scheduled'),
+      ['type', 'Search games', 'nobody'],
+      see('No games match'),
+      ...taps('Clear search and filters', 'Add game', 'Save', 'Undo'),
+      see(/^Our Lady/),
+    ]);
+  });
+
   test('every screen opens', async () => {
     const visits = Object.values(TOUR).flatMap((way) => [...taps(...way), ['goHome']]);
     await launch(deviceWith(tourRecords(250)), visits);

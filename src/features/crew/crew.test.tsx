@@ -30,6 +30,15 @@ test('a member picked for a game lists it, and is taken off it when deleted', as
   expect(stored()).toMatchObject({ crew: [], games: [{ crewIds: [] }] });
 });
 
+test('undoing a new member from their own screen goes back to Crew', async () => {
+  await launch(recordsWith());
+  await tap('Crew', 'Add crew member');
+  type('Name', 'Partner A');
+  await tap('Save', /Partner A/, 'Undo');
+  expect(screen.getByRole('heading', { name: 'Crew' })).toBeOnTheScreen();
+  expect(stored().crew).toEqual([]);
+});
+
 test('only played games count as games together', async () => {
   const member = aCrewMember();
   const games = [

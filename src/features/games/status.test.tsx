@@ -46,6 +46,14 @@ test.each([
   expect(stored().games).toMatchObject([{ status: 'scheduled', startAt: MAKE_UP_START }]);
 });
 
+test('undoing a new game closes its screen', async () => {
+  await launch(recordsWith());
+  await tap('Games', 'Add game', 'Save', 'Undo');
+  expect(screen.queryByText('Not found')).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Games' })).toBeOnTheScreen();
+  expect(stored().games).toEqual([]);
+});
+
 test('undoing a completion gives the free game back', async () => {
   const entitlement = { ...recordsWith().entitlement, freeGamesUsed: 4 };
   await open(recordsWith({ games: [aGame()], entitlement }));

@@ -14,6 +14,7 @@ import { Fact } from '@/shared/components/ui/Fact';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import type { ScreenProps } from '@/shared/config/routes';
+import { useLeaveWhenGone } from '@/shared/hooks/useLeaveWhenGone';
 import { useBalances } from '@/state/balances';
 import { deleteCrewMember } from '@/state/actions/crew';
 import { useRecords } from '@/state/recordsStore';
@@ -22,6 +23,7 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
   const { memberId } = route.params;
   const member = useRecords(({ crew }) => byId(crew, memberId));
   const { listedOn, ahead, worked } = gamesWith(useBalances(), memberId);
+  useLeaveWhenGone(member);
   if (!member) return <GoneScreen what="crew member" />;
 
   const header = (
@@ -38,10 +40,7 @@ export function CrewDetailScreen({ navigation, route }: ScreenProps<'CrewDetail'
       <DeleteButton
         what="crew member"
         consequence={`${member.name} will be removed from ${pluralize(listedOn, 'game')}. The games are kept.`}
-        onDelete={() => {
-          navigation.goBack();
-          deleteCrewMember(memberId);
-        }}
+        onDelete={() => deleteCrewMember(memberId)}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { GameBalance } from '@/domain/balances';
 import { milesDriven } from '@/domain/mileage';
 import { pluralize } from '@/domain/wording';
@@ -14,7 +13,6 @@ export function DeleteGameButton({
 }: {
   gameBalance: GameBalance;
 }) {
-  const navigation = useNavigation();
   const money = useMoney();
   const trips = useRecords(({ mileage }) => mileage).filter(({ gameId }) => gameId === game.id);
   const reviewed = useRecords(({ reviews }) => reviews.some(({ gameId }) => gameId === game.id));
@@ -31,10 +29,7 @@ export function DeleteGameButton({
       what="game"
       consequence={`${lost.length > 0 ? `You will lose ${lost.join(', ')}.` : 'It has no payments, mileage or review.'} Expenses are kept.${receipts.warning}`}
       alternatives={receipts.alternatives}
-      onDelete={() => {
-        navigation.goBack();
-        deleteGame(game.id);
-      }}
+      onDelete={() => deleteGame(game.id)}
     />
   );
 }

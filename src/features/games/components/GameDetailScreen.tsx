@@ -7,6 +7,7 @@ import { GoneScreen, Screen } from '@/shared/components/layout/Screen';
 import { Button } from '@/shared/components/ui/Button';
 import { IconButton } from '@/shared/components/ui/IconButton';
 import type { ScreenProps } from '@/shared/config/routes';
+import { useLeaveWhenGone } from '@/shared/hooks/useLeaveWhenGone';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
 import { useGameBalance } from '@/state/balances';
 import { BalanceCard } from './BalanceCard';
@@ -18,6 +19,7 @@ import { PayActions } from './PayActions';
 export function GameDetailScreen({ navigation, route }: ScreenProps<'GameDetail'>) {
   const { gameId } = route.params;
   const gameBalance = useGameBalance(gameId);
+  useLeaveWhenGone(gameBalance);
   if (!gameBalance) return <GoneScreen what="game" />;
   const { game, startMs, payments } = gameBalance;
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { byId } from '@/domain/changes/lists';
 import { receiptRecordsOf } from '@/domain/receipts';
 import { ADJUSTMENT_KINDS, type Payment } from '@/domain/records';
@@ -13,6 +13,7 @@ import { Row } from '@/shared/components/ui/Row';
 import { SectionHeading } from '@/shared/components/ui/SectionHeading';
 import { Total } from '@/shared/components/ui/Total';
 import type { ScreenProps } from '@/shared/config/routes';
+import { useLeaveWhenGone } from '@/shared/hooks/useLeaveWhenGone';
 import { useMoney } from '@/shared/hooks/useMoney';
 import { formatDate, formatDay, formatTime } from '@/shared/utils/formatDate';
 import { deleteReceipt } from '@/state/actions/payments';
@@ -27,14 +28,8 @@ export function ReceiptDetailScreen({ navigation, route }: ScreenProps<'ReceiptD
   const [editing, setEditing] = useState<Payment>();
   const { payments, adjustments } = receiptRecordsOf(records, batchId);
   const [lead] = payments;
-  const [wasThere] = useState(lead !== undefined);
-
-  // However its last share goes, there is nothing left to show.
-  const deleted = wasThere && !lead;
-  useEffect(() => {
-    if (deleted) navigation.goBack();
-  }, [deleted, navigation]);
-  if (!lead) return deleted ? null : <GoneScreen what="payment" />;
+  useLeaveWhenGone(lead);
+  if (!lead) return <GoneScreen what="payment" />;
 
   const header = (
     <>

@@ -10,6 +10,7 @@ import { Card } from '@/shared/components/ui/Card';
 import { Fact } from '@/shared/components/ui/Fact';
 import { Text } from '@/shared/components/ui/Text';
 import type { ScreenProps } from '@/shared/config/routes';
+import { useLeaveWhenGone } from '@/shared/hooks/useLeaveWhenGone';
 import { formatDay } from '@/shared/utils/formatDate';
 import { deleteEntry } from '@/state/actions/entries';
 import { useGameBalance } from '@/state/balances';
@@ -20,6 +21,7 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDet
   const { gameId } = route.params;
   const gameBalance = useGameBalance(gameId);
   const review = useRecords(({ reviews }) => reviewOf(reviews, gameId));
+  useLeaveWhenGone(review);
   if (!gameBalance || !review) return <GoneScreen what="review" />;
   const [reviewedAs, playedAs] = [review, gameBalance.game].map(({ sport }) => sportOf(sport).name);
 
@@ -53,10 +55,7 @@ export function ReviewDetailScreen({ navigation, route }: ScreenProps<'ReviewDet
         <DeleteButton
           what="review"
           consequence="Its ratings and comments leave Performance. The game is kept, and can be reviewed again."
-          onDelete={() => {
-            navigation.goBack();
-            deleteEntry('reviews', review.id);
-          }}
+          onDelete={() => deleteEntry('reviews', review.id)}
         />
       </Scroll>
     </Screen>

@@ -35,7 +35,7 @@ export function Screen({ title, subtitle, action, ...frame }: Props) {
   return <Frame header={header} {...frame} />;
 }
 
-/** For an old address, or a record deleted further up the stack. */
+/** For a browser's old address. */
 export function GoneScreen({ what }: { what: string }) {
   return (
     <Screen title="Not found">
