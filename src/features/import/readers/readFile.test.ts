@@ -1,3 +1,5 @@
+import { Refusal } from '@/domain/refusal';
+import { seededRandom } from '@testing/career';
 import { calendarOf, gameEvent, THREE_GAMES } from '@testing/feedServer';
 import { prefersDayFirst, readFile, readTableRows } from './readers';
 
@@ -169,3 +171,11 @@ test.each([
   ['Name,Phone\nPat,555', /no dates were found/],
   [' \n', /empty/],
 ])('an unusable file names the cause (%#)', (content, cause) => expect(() => read(content)).toThrow(cause));
+
+test('random bytes are refused, though some look like a date', () => {
+  for (let seed = 1; seed <= 40; seed++) {
+    const { between } = seededRandom(seed);
+    const junk = Buffer.from(Array.from({ length: 20_000 }, () => between(0, 127)));
+    expect(() => read(junk)).toThrow(Refusal);
+  }
+});

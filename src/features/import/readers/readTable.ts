@@ -8,6 +8,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down the header may be. */
 export const TOP_LINES = 30;
 const TOP_CHARACTERS = 40_000;
+const MOST_LINES_PER_DATE = 8;
 const DECLARED_DELIMITER = /^\s*"?sep=(.).*\n/i;
 const NO_SCHEDULE = 'Not a calendar file, and no dates were found in it as CSV.';
 
@@ -26,6 +27,12 @@ const linesAlone = (text: string, delimiter: string, limit?: number) =>
     const { lines, strayQuotes } = parsed(line, delimiter);
     return lines.map(({ cells }): TableLine => ({ cells, brokenQuotes: strayQuotes > 0 }));
   });
+
+/** Junk holds something like a date now and then, and a schedule on most lines. */
+function datesAreRare(lines: TableLine[]): boolean {
+  const dated = lines.filter((line) => trimmedCells(line).some(holdsDate));
+  return dated.length * MOST_LINES_PER_DATE < lines.length;
+}
 
 /**
  * The header is the line that names the most columns; one name could be chance, so it takes two. It holds no
@@ -47,7 +54,7 @@ function findHeader(lines: TableLine[]): { headerAt: number; score: number } {
       best = { headerAt: index, score };
   });
   if (best.headerAt >= 0) return best;
-  if (firstGame < 0) return { headerAt: -1, score: 0 };
+  if (firstGame < 0 || datesAreRare(lines.slice(firstGame))) return { headerAt: -1, score: 0 };
   const above = top[firstGame - 1] ?? [];
   const headerAt = filledCount(above) > 1 && !above.some(holdsDate) ? firstGame - 1 : -1;
   // Below any line of names, and higher the more cells it finds.
