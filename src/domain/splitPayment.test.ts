@@ -82,6 +82,14 @@ test('a cancellation fee is owed, earned once paid, and lost when the game is sc
   expect(withGameRules(charged, scheduled, new Date()).adjustments).toEqual([]);
 });
 
+test('a game whose cancellation fee was written off is due its whole fee once it is scheduled again', () => {
+  const game = aGame({ status: 'canceled', fee: 7000 });
+  const adjustments = [anAdjustment(game, 'cancellation_fee', 3500), anAdjustment(game, 'write_off', 3500)];
+  const givenUp = recordsWith({ games: [game], adjustments });
+  const scheduled = withGames(givenUp, [{ ...game, status: 'scheduled' }]);
+  expect(totals(withGameRules(givenUp, scheduled, new Date())).upcoming).toBe(7000);
+});
+
 test('a typed share stays, and the rest is worked out around it', () => {
   const [first, ...rest] = claimsOn([6000, 6000, 6000]);
   const typed = [{ ...first, fixed: 1000 }, ...rest];

@@ -2,7 +2,7 @@
 import { calendarDateOf, isInstant } from '../calendar';
 import { checkEntry, checkLinks, isList } from '../checkRecords';
 import { isFirstCompletion, withFreeGamesUsed } from '../freeLimit';
-import { COLLECTION_NAMES, type Game, type Records, type Trip } from '../records';
+import { COLLECTION_NAMES, type Adjustment, type Game, type Records, type Trip } from '../records';
 import { Refusal } from '../refusal';
 import { canBecome, lacksNewDate, NEW_DATE_NEEDED } from '../status';
 import { amend, differingStretch, without } from './lists';
@@ -30,6 +30,17 @@ function tripsAfter(moves: DayMoves, trips: Trip[]): Trip[] {
     trips,
     ({ gameId, date }) => moves.get(gameId)?.from === date,
     (trip) => ({ ...trip, date: moves.get(trip.gameId)?.to ?? trip.date }),
+  );
+}
+
+/** A write-off goes with the cancellation fee that it gave up, or it would come off the game's own fee. */
+function withoutCancellationFees(gameIds: Set<string>, adjustments: Adjustment[]): Adjustment[] {
+  if (gameIds.size === 0) return adjustments;
+  const fees = adjustments.filter(({ kind, gameId }) => kind === 'cancellation_fee' && gameIds.has(gameId));
+  const charged = new Set(fees.map(({ gameId }) => gameId));
+  return without(
+    adjustments,
+    ({ kind, gameId }) => charged.has(gameId) && (kind === 'cancellation_fee' || kind === 'write_off'),
   );
 }
 
@@ -68,10 +79,7 @@ export function withGameRules(before: Records, proposed: Records, now: Date): Re
   return {
     ...proposed,
     games,
-    adjustments: without(
-      proposed.adjustments,
-      ({ kind, gameId }) => kind === 'cancellation_fee' && reinstated.has(gameId),
-    ),
+    adjustments: withoutCancellationFees(reinstated, proposed.adjustments),
     mileage: tripsAfter(moves, proposed.mileage),
     entitlement: withFreeGamesUsed(proposed.entitlement, completions, now),
   };
