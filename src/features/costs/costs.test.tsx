@@ -159,6 +159,7 @@ test('the picker tells apart games with no teams, and finds them by date, time a
   await launch(recordsWith({ games }));
   await tap('Mileage & Expenses', 'Add expense', /^Game:/);
   expect(button(/Field 3/)).toHaveTextContent(/Nov 14, 2024 · 9:00\sAM · Field 3/);
+  expect(screen.getByLabelText('Search')).toHaveProp('returnKeyType', 'search');
   const placesFor = (search) => {
     type('Search', search);
     return games

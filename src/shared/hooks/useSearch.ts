@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { remembered } from '@/domain/remembered';
 import { withEveryWord, wordKeysOf } from '@/domain/search';
 import { nameKey } from '@/domain/wording';
+import type { TextFieldProps } from '../components/forms/TextField';
 
 /** Where some items have the words in a row, only those: "Field 3" is not Field 1 at 3:00. */
 function matching<Item>(items: readonly Item[], search: string, keyOf: (item: Item) => string) {
@@ -15,12 +16,12 @@ function matching<Item>(items: readonly Item[], search: string, keyOf: (item: It
 export function useSearch<Item>(items: readonly Item[], searchKeyOf: (item: Item) => string) {
   const [search, setSearch] = useState('');
   const [keyOf] = useState(() => remembered(searchKeyOf));
-  const searchField = {
-    kind: 'search',
+  const searchField: TextFieldProps = {
+    variant: 'search',
     label: 'Search',
     unlabelled: true,
     value: search,
     onChange: setSearch,
-  } as const;
+  };
   return { found: matching(items, search, keyOf), searchField };
 }
