@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Locator, type Page } from '@playwright/test';
-import { field, marked, openApp, storedIn, tap, words } from '@testing/browser';
+import { button, field, marked, openApp, storedIn, tap, words } from '@testing/browser';
 import { doubleText } from '@testing/pageChecks';
 import { aGame, anExpense, aPayment, aReview, daysFromNow, recordsWith } from '@testing/records';
 import { tourRecords } from '@testing/tour';
@@ -111,3 +111,23 @@ test('the search in Past reviews keeps its focus while the list empties and fill
   await page.keyboard.press('Backspace');
   await expect(words(page, /Quill Park/)).toBeVisible();
 });
+
+for (const [locale, date] of [
+  ['pt-BR', '14 de nov. de 2028'],
+  ['fi-FI', '14.11.2028'],
+  ['ja-JP', '2028年11月14日'],
+  ['th-TH', '14 พ.ย. 2571'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('the picker finds a game by its date as the row spells it', async ({ page }) => {
+      const games = ['14', '28'].map((day) => aGame({ startAt: `2028-11-${day}T18:00:00.000Z` }));
+      await openApp(page, recordsWith({ games }));
+      await tap(page, 'Mileage & Expenses', 'Add expense', /^Game:/);
+      await expect(words(page, date)).toBeVisible();
+      await field(page, 'Search').fill(date);
+      await expect(button(page, /Jefferson/)).toHaveText([new RegExp(date)]);
+    });
+  });
+}
