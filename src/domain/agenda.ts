@@ -1,4 +1,4 @@
-import type { GameBalance } from './balances';
+import { countBefore, type GameBalance } from './balances';
 import { DAY_MS, startOfDayMs } from './calendar';
 import type { Game } from './records';
 import { wasPlayed } from './status';
@@ -13,8 +13,7 @@ const POSTPONED_TOO_LONG_MS = 14 * DAY_MS;
 export const lacksFee = (game: Game) => game.fee === 0 && !game.volunteer;
 
 export function nextThreeGames(balances: GameBalance[], today: string): GameBalance[] {
-  const from = startOfDayMs(today);
-  const ahead = balances.slice(balances.findLastIndex(({ startMs }) => startMs < from) + 1);
+  const ahead = balances.slice(countBefore(balances, startOfDayMs(today)));
   return ahead.filter(({ game }) => game.status === 'scheduled').slice(0, 3);
 }
 
@@ -25,9 +24,9 @@ export function gapsIn(balances: GameBalance[], today: string): Gap[] {
   const from = startOfDayMs(today);
   const gaps: Gap[] = [];
   for (const gameBalance of balances) {
+    // Nearly every game has earned its fee, and Home asks after each change.
+    if (gameBalance.earned > 0 && gameBalance.adjustments.length === 0) continue;
     const { game, startMs } = gameBalance;
-    // Nearly every game, and Home asks after each change.
-    if (game.status === 'completed' && game.fee > 0) continue;
     if (game.status === 'scheduled' && startMs < from) gaps.push({ gameBalance, missing: 'status' });
     else if (wasPlayed(game.status) && lacksFee(game)) gaps.push({ gameBalance, missing: 'fee' });
     else if (game.status === 'postponed' && calledOffMs(game) < from - POSTPONED_TOO_LONG_MS)

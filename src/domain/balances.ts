@@ -1,6 +1,6 @@
-import { monthNumberOf } from './calendar';
-import { insertInOrder } from './changes/lists';
+import { countWhile, insertInOrder } from './changes/lists';
 import { dueFor, type Due } from './due';
+import { groupsOf } from './groups';
 import type { Adjustment, Game, Payment, Records } from './records';
 import { wasPlayed } from './status';
 import { totalAmount } from './sums';
@@ -9,7 +9,6 @@ import { totalAmount } from './sums';
 export interface GameBalance extends Due {
   game: Game;
   startMs: number;
-  month: number;
   payments: readonly Payment[];
   adjustments: readonly Adjustment[];
   paid: number;
@@ -27,7 +26,6 @@ export function balanceOf(
   payments: readonly Payment[],
   adjustments: readonly Adjustment[] = NONE,
 ): GameBalance {
-  const start = new Date(game.startAt);
   const paid = totalAmount(payments);
   const { due, steps } = dueFor(game, adjustments, paid);
   const balance = Math.max(0, due - paid);
@@ -36,8 +34,7 @@ export function balanceOf(
   const owedNow = played || canceled || paid > 0;
   return {
     game,
-    startMs: start.getTime(),
-    month: monthNumberOf(start),
+    startMs: Date.parse(game.startAt),
     payments,
     adjustments,
     due,
@@ -51,15 +48,8 @@ export function balanceOf(
   };
 }
 
-export function byGame<Item extends { gameId: string }>(items: Item[]) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.gameId);
-    if (group) group.push(item);
-    else groups.set(item.gameId, [item]);
-  }
-  return groups;
-}
+export const byGame = <Item extends { gameId: string }>(items: Item[]) =>
+  groupsOf(items, ({ gameId }) => gameId);
 
 export type MoneyRecords = Pick<Records, 'games' | 'payments' | 'adjustments'>;
 
@@ -80,6 +70,10 @@ export function balancesOf(records: MoneyRecords): GameBalance[] {
   }
   return balances;
 }
+
+/** How many of the balances, which are oldest first, start before that moment. */
+export const countBefore = (balances: GameBalance[], ms: number) =>
+  countWhile(balances, ({ startMs }) => startMs < ms);
 
 export const isUnpaid = ({ outstanding }: GameBalance) => outstanding > 0;
 

@@ -1,4 +1,4 @@
-import { aGame, recordsWith } from '@testing/records';
+import { aGame, anAdjustment, recordsWith } from '@testing/records';
 import { balancesOf } from './balances';
 import { gapsIn, nextThreeGames } from './agenda';
 import {
@@ -86,4 +86,10 @@ test('Home looks ahead from the start of today, and flags what is missing before
     ['yesterday', 'status'],
     ['no fee', 'fee'],
   ]);
+});
+
+test('a game that has earned only travel money still lacks its fee', () => {
+  const game = aGame({ status: 'completed', fee: 0 });
+  const records = recordsWith({ games: [game], adjustments: [anAdjustment(game, 'travel', 1500)] });
+  expect(gapsIn(balancesOf(records), '2027-05-10')).toMatchObject([{ missing: 'fee' }]);
 });

@@ -66,8 +66,8 @@ function isNearMonthEnd(moment: Date) {
 }
 
 /**
- * Months counted from year 0, so that they compare and add as plain numbers. Launch asks this of every
- * game, so the zone is consulted only where it can matter.
+ * Months counted from year 0, so that they compare and add as plain numbers. The zone is slow to consult,
+ * so that is done only where it can matter.
  */
 export const monthNumberOf = (moment: Date) =>
   utcMonthOf(isNearMonthEnd(moment) ? onTheClock(moment) : moment);
@@ -81,7 +81,14 @@ export function yearOf(moment: Date | number) {
 export const monthNumberOfDate = (date: string) =>
   Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
 
-export const dayOfMonthNumber = (month: number, day = 1) =>
-  new Date(instantOf(Date.UTC(Math.floor(month / 12), month % 12, day) + 12 * HOUR_MS));
+const midnightIn = (month: number, day = 1) => Date.UTC(Math.floor(month / 12), month % 12, day);
+
+export const dayOfMonthNumber = (month: number, day?: number) =>
+  new Date(instantOf(midnightIn(month, day) + 12 * HOUR_MS));
+
+export const startOfMonthMs = (month: number) => instantOf(midnightIn(month));
+
+/** Before this moment the month has not begun in any zone. */
+export const earliestStartMs = (month: number) => midnightIn(month) - FURTHEST_HOURS * HOUR_MS;
 
 export const compareDates = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

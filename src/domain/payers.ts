@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import { isUnpaid, type GameBalance } from './balances';
 import { calendarDateOf, daysBetween } from './calendar';
+import { groupsOf } from './groups';
 import { sumOf } from './sums';
 import { totalOutstanding } from './totals';
 import { nameKey } from './wording';
@@ -41,11 +42,7 @@ export function payerOf(games: GameBalance[], nowMs: number): Payer {
 
 /** The payers of the given games: the largest debt first, then the longest wait. */
 export function payersIn(balances: GameBalance[], nowMs: number): Payer[] {
-  const groups = new Map<string, GameBalance[]>();
-  for (const gameBalance of balances) {
-    const key = nameKey(gameBalance.game.payer);
-    if (!groups.get(key)?.push(gameBalance)) groups.set(key, [gameBalance]);
-  }
+  const groups = groupsOf(balances, ({ game }) => nameKey(game.payer));
   const payers = [...groups.values()].map((games) => payerOf(games, nowMs));
   return orderBy(
     payers,

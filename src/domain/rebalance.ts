@@ -7,13 +7,6 @@ function differing<Item>(before: Item[], after: Item[]): Item[] {
   return stretch.before.concat(stretch.after);
 }
 
-const touchedGameIds = (before: MoneyRecords, after: MoneyRecords) =>
-  new Set([
-    ...differing(before.games, after.games).map(({ id }) => id),
-    ...differing(before.payments, after.payments).map(({ gameId }) => gameId),
-    ...differing(before.adjustments, after.adjustments).map(({ gameId }) => gameId),
-  ]);
-
 const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
@@ -22,16 +15,26 @@ const sameRecords = (a: GameBalance, b: GameBalance) =>
 
 /** Equals `balancesOf(after)`. An unchanged game keeps its balance object, so its row does not render again. */
 export function rebalanced(balances: GameBalance[], before: MoneyRecords, after: MoneyRecords) {
-  const touched = touchedGameIds(before, after);
+  const changed = differingStretch(before.games, after.games);
+  const touched = new Set([
+    ...changed.before.concat(changed.after).map(({ id }) => id),
+    ...differing(before.payments, after.payments).map(({ gameId }) => gameId),
+    ...differing(before.adjustments, after.adjustments).map(({ gameId }) => gameId),
+  ]);
   const earlier = new Map<string, GameBalance>();
   const kept = balances.filter((balance) => {
     if (!touched.has(balance.game.id)) return true;
     earlier.set(balance.game.id, balance);
     return false;
   });
+  const held = [...earlier.values()];
+  const replaced = new Set(changed.before);
   const redone = balancesOf({
-    games: after.games.filter(({ id }) => touched.has(id)),
-    payments: after.payments.filter(({ gameId }) => touched.has(gameId)),
+    games: held.flatMap(({ game }) => (replaced.has(game) ? [] : game)).concat(changed.after),
+    payments:
+      after.payments === before.payments
+        ? held.flatMap(({ payments }) => payments)
+        : after.payments.filter(({ gameId }) => touched.has(gameId)),
     adjustments: after.adjustments.filter(({ gameId }) => touched.has(gameId)),
   });
   const precedes = (a: GameBalance, b: GameBalance) =>

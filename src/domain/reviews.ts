@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import type { GameBalance } from './balances';
+import { monthNumberOf } from './calendar';
 import { SPORT_CODES, type Answer, type Game, type Review, type ReviewScope } from './records';
 import { sportOf } from './sports';
 import { wasPlayed } from './status';
@@ -73,12 +74,13 @@ export function averagesBySport(reviews: Review[]) {
 
 function groupsOverTime(reviewed: ReviewedGame[]) {
   if (reviewed.length <= MOST_POINTS) return { per: 'game', groups: reviewed.map((one) => [one]) };
-  const months = [...new Set(reviewed.map(({ gameBalance }) => gameBalance.month))];
+  const byMonth = groupBy(reviewed, ({ gameBalance }) => monthNumberOf(new Date(gameBalance.startMs)));
+  const months = Object.keys(byMonth).map(Number);
   const fits = ({ length }: typeof YEAR) =>
     new Set(months.map((month) => Math.floor(month / length))).size <= MOST_POINTS;
   const { per, length } = SHORTER_PERIODS.find(fits) ?? YEAR;
-  const groups = groupBy(reviewed, ({ gameBalance }) => Math.floor(gameBalance.month / length));
-  return { per, groups: Object.values(groups) };
+  const periods = Object.values(groupBy(months, (month) => Math.floor(month / length)));
+  return { per, groups: periods.map((period) => period.flatMap((month) => byMonth[month] ?? [])) };
 }
 
 /** By game, month, quarter or year: the finest that keeps the chart readable. */

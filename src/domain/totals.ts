@@ -1,13 +1,17 @@
-import { isUnpaid, type GameBalance } from './balances';
+import { countBefore, isUnpaid, type GameBalance } from './balances';
+import { startOfMonthMs } from './calendar';
 import { sumOf } from './sums';
-import { seasonHolds, type Season } from './season';
+import type { Season } from './season';
 import { isAhead, wasPlayed } from './status';
 
-/** `balances` are oldest first, so the years before the season are never looked at. */
-export const inSeason = (balances: GameBalance[], season: Season) =>
-  balances
-    .slice(balances.findLastIndex(({ month }) => month < season) + 1)
-    .filter(({ month }) => seasonHolds(season, month));
+const inMonths = (balances: GameBalance[], first: number, count: number) =>
+  balances.slice(
+    countBefore(balances, startOfMonthMs(first)),
+    countBefore(balances, startOfMonthMs(first + count)),
+  );
+
+/** `balances` are oldest first. */
+export const inSeason = (balances: GameBalance[], season: Season) => inMonths(balances, season, 12);
 
 export const totalEarned = (balances: GameBalance[]) => sumOf(balances, ({ earned }) => earned);
 
@@ -48,8 +52,11 @@ export type Totals = ReturnType<typeof totalsOf>;
 export const earnedByMonth = (balances: GameBalance[], season: Season) =>
   Array.from({ length: 12 }, (_, offset) => ({
     month: season + offset,
-    earned: totalEarned(balances.filter(({ month }) => month === season + offset)),
+    earned: totalEarned(inMonths(balances, season + offset, 1)),
   }));
 
-export const unpaidOutside = (balances: GameBalance[], season: Season) =>
-  balances.filter((gameBalance) => isUnpaid(gameBalance) && !seasonHolds(season, gameBalance.month));
+export function unpaidOutside(balances: GameBalance[], season: Season) {
+  const unpaid = balances.filter(isUnpaid);
+  const inside = new Set(inSeason(unpaid, season));
+  return unpaid.filter((gameBalance) => !inside.has(gameBalance));
+}

@@ -11,6 +11,7 @@ import {
   monthNumberOfDate,
   yearOf,
 } from './calendar';
+import { earnedByMonth, inSeason, unpaidOutside } from './totals';
 import { askedSparingly, followDeviceZone, HOUR_MS, MINUTE_MS } from './wallTime';
 
 afterEach(() => jest.restoreAllMocks());
@@ -64,6 +65,16 @@ test('around a clock change every minute has its own offset, for few questions',
   expect(offsetAt.mock.calls.length).toBeLessThan(100);
 });
 
+function playedAt(...moments) {
+  const games = moments.map((moment) => aGame({ status: 'completed', startAt: moment.toISOString() }));
+  return balancesOf(recordsWith({ games }));
+}
+
+const earnedAroundNewYear = (balances) =>
+  earnedByMonth(balances, monthNumberOfDate('2024-12-01'))
+    .slice(0, 2)
+    .map(({ earned }) => earned);
+
 test.each(['Pacific/Kiritimati', 'America/Vancouver', 'Etc/GMT+12'])(
   'the year turns at midnight in %s',
   (zone) => {
@@ -71,13 +82,20 @@ test.each(['Pacific/Kiritimati', 'America/Vancouver', 'Etc/GMT+12'])(
     const moments = [localMoment('2024-12-31', '23:59'), localMoment('2025-01-01', '00:00')];
     expect(moments.map(yearOf)).toEqual([2024, 2025]);
     expect(moments.map(monthNumberOf)).toEqual(['2024-12-31', '2025-01-01'].map(monthNumberOfDate));
+    const balances = playedAt(...moments);
+    const season = monthNumberOfDate('2025-01-01');
+    expect(earnedAroundNewYear(balances)).toEqual([6000, 6000]);
+    expect([unpaidOutside(balances, season), inSeason(balances, season)]).toEqual([
+      [balances[0]],
+      [balances[1]],
+    ]);
   },
 );
 
 test('a game near midnight moves to the month that it has in the new zone', () => {
-  const records = recordsWith({ games: [aGame({ startAt: '2027-01-01T06:00:00.000Z' })] });
+  const balances = playedAt(new Date('2025-01-01T06:00:00.000Z'));
   arriveIn('America/Los_Angeles');
-  expect(balancesOf(records)[0].month).toBe(monthNumberOfDate('2026-12-31'));
+  expect(earnedAroundNewYear(balances)).toEqual([6000, 0]);
   arriveIn('America/New_York');
-  expect(balancesOf(records)[0].month).toBe(monthNumberOfDate('2027-01-01'));
+  expect(earnedAroundNewYear(balances)).toEqual([0, 6000]);
 });

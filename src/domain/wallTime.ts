@@ -15,13 +15,18 @@ type OffsetAt = (instant: number) => number;
 /** Asking Intl is slow, so it is asked once a fortnight, and by halves where the offset changes. */
 export function askedSparingly(offsetAt: OffsetAt): OffsetAt {
   const asked = remembered(offsetAt);
+  // Moments mostly come in order, so the last answer usually holds.
+  let last = { from: 0, to: 0, offset: 0 };
   function offsetWithin(span: number, instant: number): number {
     const from = Math.floor(instant / span) * span;
     const offset = asked(from);
-    if (offset === asked(from + span)) return offset;
-    return span > HOUR_MS ? offsetWithin(span / 2, instant) : offsetAt(instant);
+    if (offset !== asked(from + span))
+      return span > HOUR_MS ? offsetWithin(span / 2, instant) : offsetAt(instant);
+    last = { from, to: from + span, offset };
+    return offset;
   }
-  return (instant) => offsetWithin(FORTNIGHT_MS, instant);
+  return (instant) =>
+    instant >= last.from && instant < last.to ? last.offset : offsetWithin(FORTNIGHT_MS, instant);
 }
 
 /** Wall time to instant. As RFC 5545 has it, a skipped or repeated hour takes the offset from before the change. */

@@ -1,23 +1,20 @@
 import { useDeferredValue } from 'react';
 import { balancesOf, type GameBalance, type MoneyRecords } from '@/domain/balances';
 import { rebalanced } from '@/domain/rebalance';
-import { zoneName } from '@/domain/wallTime';
 import { currentRecords, useRecords } from './recordsStore';
 
-let last: { records: MoneyRecords; zone: string; balances: GameBalance[] } | undefined;
+let last: { records: MoneyRecords; balances: GameBalance[] } | undefined;
 
 const sameMoney = (a: MoneyRecords, b: MoneyRecords) =>
   a.games === b.games && a.payments === b.payments && a.adjustments === b.adjustments;
 
-// Worked out once per change and shared by every mounted screen. A game's month depends on the zone.
+// Worked out once per change and shared by every mounted screen.
 function selectBalances(records: MoneyRecords): GameBalance[] {
-  const zone = zoneName();
-  const known = last?.zone === zone ? last : undefined;
-  if (known && sameMoney(known.records, records)) return known.balances;
-  const balances = known?.balances.length
-    ? rebalanced(known.balances, known.records, records)
+  if (last && sameMoney(last.records, records)) return last.balances;
+  const balances = last?.balances.length
+    ? rebalanced(last.balances, last.records, records)
     : balancesOf(records);
-  last = { records, zone, balances };
+  last = { records, balances };
   return balances;
 }
 

@@ -41,15 +41,22 @@ export function differingStretch<Item>(before: Item[], after: Item[]) {
   };
 }
 
-/** Puts `added` into a sorted list, after all that precede it. */
-export function insertInOrder<Item>(sorted: Item[], added: Item, precedes: (a: Item, b: Item) => boolean) {
+/** How many items at the start of a sorted list pass a test that all later ones fail. */
+export function countWhile<Item>(sorted: Item[], passes: (item: Item) => boolean): number {
   let low = 0;
   let high = sorted.length;
-  if (high === 0 || precedes(sorted[high - 1] as Item, added)) return void sorted.push(added);
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (precedes(sorted[middle] as Item, added)) low = middle + 1;
+    if (passes(sorted[middle] as Item)) low = middle + 1;
     else high = middle;
   }
-  sorted.splice(low, 0, added);
+  return low;
+}
+
+/** Puts `added` into a sorted list, after all that precede it. */
+export function insertInOrder<Item>(sorted: Item[], added: Item, precedes: (a: Item, b: Item) => boolean) {
+  const last = sorted[sorted.length - 1];
+  if (!last || precedes(last, added)) return void sorted.push(added);
+  const index = countWhile(sorted, (item) => precedes(item, added));
+  sorted.splice(index, 0, added);
 }

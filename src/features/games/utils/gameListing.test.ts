@@ -34,6 +34,13 @@ test('games run earliest first, under headings that sum what is outstanding', ()
   expect(headingIndices.map((index) => entries[index].monthOutstanding)).toEqual([12_000, 0]);
 });
 
+test('a new month’s heading comes at midnight on the device’s clock', () => {
+  const at = (id, ...clock) => aGame({ id, startAt: new Date(2027, ...clock).toISOString() });
+  const games = [on(3, 9), at('late', 2, 31, 23, 59), at('early', 3, 1, 0, 0), on(4, 2)];
+  const { entries } = listingOf(balances(games));
+  expect(entries.map(nameOf)).toEqual(['month 3', '3/9', 'late', 'month 4', 'early', '4/2']);
+});
+
 test('a listing that is cut within a month still starts with its heading', () => {
   const listing = listingOf(balances(SPRING));
   expect(listingFrom(listing, -5)).toEqual({ ...listing, omitted: 0 });

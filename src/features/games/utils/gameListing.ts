@@ -1,5 +1,5 @@
 import { isUnpaid, type GameBalance } from '@/domain/balances';
-import { startOfDayMs } from '@/domain/calendar';
+import { earliestStartMs, monthNumberOf, startOfDayMs } from '@/domain/calendar';
 import type { Game, GameStatus, SportCode } from '@/domain/records';
 import { withEveryWord, wordKeysOf } from '@/domain/search';
 import { gameTitle, nameKey } from '@/domain/wording';
@@ -39,6 +39,9 @@ function searchTextOf({ game }: GameBalance): string {
   return text;
 }
 
+/** For while the keyboard rises, so that the first keystroke does not wait for it. */
+export const prepareSearch = (balances: GameBalance[]) => balances.forEach(searchTextOf);
+
 const JOINS_TEAMS = new Set(['vs', 'v', 'versus', 'at', '@', '-', '–']);
 
 /** The word between two teams is dropped, so a matchup is found whichever is at home. */
@@ -59,10 +62,14 @@ export function filterGames(
 export function listingOf(balances: GameBalance[]) {
   const entries: ListEntry[] = [];
   const headingIndices: number[] = [];
-  let heading: MonthHeading | undefined;
+  let heading: MonthHeading = { month: NaN, monthOutstanding: 0 };
+  let sameMonthUntil = -Infinity;
   for (const gameBalance of balances) {
-    if (heading?.month !== gameBalance.month) {
-      heading = { month: gameBalance.month, monthOutstanding: 0 };
+    const { startMs } = gameBalance;
+    const month = startMs < sameMonthUntil ? heading.month : monthNumberOf(new Date(startMs));
+    if (month !== heading.month) {
+      heading = { month, monthOutstanding: 0 };
+      sameMonthUntil = earliestStartMs(month + 1);
       headingIndices.push(entries.length);
       entries.push(heading);
     }

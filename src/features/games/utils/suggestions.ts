@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import type { GameBalance } from '@/domain/balances';
+import { groupsOf } from '@/domain/groups';
 import type { Game } from '@/domain/records';
 import { nameKey } from '@/domain/wording';
 
@@ -20,13 +21,7 @@ type Assignment = Pick<Game, 'payer' | 'sport' | 'assignmentLevel'>;
 /** Looks up the fee of the latest game with the same payer, sport and level. `balances` are oldest first. */
 export function lastFees(balances: GameBalance[], exceptId: string | undefined) {
   // Grouped by the payer as spelled, so that opening the editor compares no names.
-  const bySpelling = new Map<string, GameBalance[]>();
-  for (const gameBalance of balances) {
-    const { payer } = gameBalance.game;
-    const group = bySpelling.get(payer);
-    if (group) group.push(gameBalance);
-    else bySpelling.set(payer, [gameBalance]);
-  }
+  const bySpelling = groupsOf(balances, ({ game }) => game.payer);
 
   return ({ payer, sport, assignmentLevel }: Assignment) => {
     const [payerKey, levelKey] = [nameKey(payer), nameKey(assignmentLevel)];

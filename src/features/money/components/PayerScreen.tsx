@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { GameBalance } from '@/domain/balances';
 import { gamesOfPayers, payerLabel, payerOf, type Payer } from '@/domain/payers';
@@ -39,8 +39,12 @@ export function PayerScreen({ navigation, route }: ScreenProps<'Payer'>) {
   const { payer: asked, renamedFrom } = route.params;
   const money = useMoney();
   const balances = useBalances();
-  const unrenamed = renamedFrom === undefined ? [] : gamesOfPayers(balances, [renamedFrom]);
-  const payer = payerOf(unrenamed.length > 0 ? unrenamed : gamesOfPayers(balances, [asked]), useNow());
+  const now = useNow();
+  // The compiler leaves this one out, and opening a sheet would go through every game.
+  const payer = useMemo(() => {
+    const unrenamed = renamedFrom === undefined ? [] : gamesOfPayers(balances, [renamedFrom]);
+    return payerOf(unrenamed.length > 0 ? unrenamed : gamesOfPayers(balances, [asked]), now);
+  }, [balances, asked, renamedFrom, now]);
   const { games, unpaid, owed, unmarked, unmarkedDue } = payer;
   const name = games.length > 0 ? payer.name : asked;
   const [sheet, setSheet] = useState<'writeOff' | 'rename'>();

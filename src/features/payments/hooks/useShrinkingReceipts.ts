@@ -15,9 +15,8 @@ export function useShrinkingReceipts(doomed: readonly Payment[]) {
   const navigation = useNavigation();
   const money = useMoney();
   const payments = useRecords((records) => records.payments);
-  const going = new Set(doomed);
-  const batchIds = new Set(doomed.map(({ batchId }) => batchId));
-  batchIds.delete(null);
+  const going = new Set(doomed.filter(({ batchId }) => batchId !== null));
+  const batchIds = new Set([...going].map(({ batchId }) => batchId));
   const shares = batchIds.size === 0 ? [] : payments.filter(({ batchId }) => batchIds.has(batchId));
 
   const shrinking = Object.entries(groupBy(shares, 'batchId')).flatMap(([batchId, all]) => {

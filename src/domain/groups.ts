@@ -1,0 +1,11 @@
+/** Each key's items, in their own order. Not lodash's groupBy, which is slower on Hermes. */
+export function groupsOf<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
