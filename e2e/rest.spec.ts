@@ -112,6 +112,26 @@ test('the search in Past reviews keeps its focus while the list empties and fill
   await expect(words(page, /Quill Park/)).toBeVisible();
 });
 
+test('a search in Past reviews stays in place, and its last match can be reached', async ({ page }) => {
+  const games = Array.from({ length: 40 }, (_, day) =>
+    aGame({ status: 'completed', startAt: daysFromNow(-1 - day), location: `Quill Park ${day + 1}` }),
+  );
+  await openApp(page, recordsWith({ games, reviews: games.map((game) => aReview(game)) }));
+  await tap(page, 'Performance');
+  const search = field(page, 'Search');
+  await expect(words(page, /Quill Park 14$/)).toBeAttached();
+  await search.evaluate((input) => input.scrollIntoView());
+  const place = await search.boundingBox();
+  await search.pressSequentially('quill', { delay: 80 });
+  expect(await search.boundingBox()).toEqual(place);
+  await expect(async () => {
+    await words(page, /Quill Park/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(words(page, /Quill Park 40$/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
+
 for (const [locale, date] of [
   ['pt-BR', '14 de nov. de 2028'],
   ['fi-FI', '14.11.2028'],

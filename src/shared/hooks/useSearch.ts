@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { remembered } from '@/domain/remembered';
 import { withEveryWord, wordKeysOf } from '@/domain/search';
 import { nameKey } from '@/domain/wording';
 import type { TextFieldProps } from '../components/forms/TextField';
+
+const ROWS_ABOVE_KEYBOARD = 8;
 
 /** Where some items have the words in a row, only those: "Field 3" is not Field 1 at 3:00. */
 function matching<Item>(items: readonly Item[], search: string, keyOf: (item: Item) => string) {
@@ -12,7 +14,7 @@ function matching<Item>(items: readonly Item[], search: string, keyOf: (item: It
   return withPhrase.length > 0 ? withPhrase : withWords;
 }
 
-/** `searchKeyOf` gives an item's text as `nameKey` spells it. It runs once for each item, at the first search. */
+/** `searchKeyOf` gives an item's text as `nameKey` spells it. It runs once for each item, as the keyboard rises. */
 export function useSearch<Item>(items: readonly Item[], searchKeyOf: (item: Item) => string) {
   const [search, setSearch] = useState('');
   const [keyOf] = useState(() => remembered(searchKeyOf));
@@ -22,6 +24,11 @@ export function useSearch<Item>(items: readonly Item[], searchKeyOf: (item: Item
     unlabelled: true,
     value: search,
     onChange: setSearch,
+    onFocus: () => items.forEach(keyOf),
   };
-  return { found: matching(items, search, keyOf), searchField };
+  const found = matching(items, search, keyOf);
+  // A list fills all its rows at once when its items change, those off the screen too. Cut short for the
+  // keystroke, it grows back a few rows at a time.
+  const caughtUp = useDeferredValue(search) === search;
+  return { found: caughtUp ? found : found.slice(0, ROWS_ABOVE_KEYBOARD), searchField };
 }

@@ -6,7 +6,7 @@ import { SportChip } from '@/shared/components/game/SportChip';
 import { Chip, ChipRow } from '@/shared/components/ui/Chip';
 import { toggled } from '@/shared/utils/toggled';
 import { useBalances } from '@/state/balances';
-import type { GameFilter } from '../utils/gameListing';
+import { prepareSearch, type GameFilter } from '../utils/gameListing';
 
 interface Props {
   filter: GameFilter;
@@ -14,7 +14,8 @@ interface Props {
 }
 
 export function GameFilters({ filter, onChange }: Props) {
-  const worked = new Set(useBalances().map(({ game }) => game.sport));
+  const balances = useBalances();
+  const worked = new Set(balances.map(({ game }) => game.sport));
   const { search, unpaidOnly, statuses, sports } = filter;
   return (
     <View className="gap-2 border-b border-raised px-4 py-3">
@@ -25,6 +26,7 @@ export function GameFilters({ filter, onChange }: Props) {
         placeholder="Search teams, places, levels, payers"
         value={search}
         onChange={(text) => onChange({ search: text })}
+        onFocus={() => prepareSearch(balances)}
       />
       <ChipRow scrolls>
         <Chip label="Unpaid" chosen={unpaidOnly} onPress={() => onChange({ unpaidOnly: !unpaidOnly })} />

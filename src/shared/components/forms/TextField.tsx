@@ -45,6 +45,7 @@ export interface TextFieldProps extends FieldProps<string> {
   link?: ChainLink;
   /** The keyboard's Done key, on a field with none after it. */
   onDone?: () => void;
+  onFocus?: () => void;
 }
 
 export function TextField(props: TextFieldProps) {
@@ -60,6 +61,7 @@ export function TextField(props: TextFieldProps) {
     unlabelled,
     link: { attach, watch, isLast, focusNext } = UNCHAINED,
     onDone,
+    onFocus,
   } = props;
   const last = useSyncExternalStore(watch, isLast);
   const input = (
@@ -68,6 +70,7 @@ export function TextField(props: TextFieldProps) {
       aria-label={label}
       value={value}
       onChangeText={onChange}
+      onFocus={onFocus}
       placeholder={placeholder}
       placeholderTextColor={colors.faint}
       keyboardAppearance="dark"
