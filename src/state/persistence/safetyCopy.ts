@@ -1,8 +1,9 @@
 // A backup beside a phone's database, for when that is lost. A browser clears both together, so it keeps none.
 import { Platform } from 'react-native';
+import { backupText } from '@/domain/backup';
 import { DAY_MS } from '@/domain/calendar';
 import type { Records } from '@/domain/records';
-import { copiesOn, keepBackup } from './copies';
+import { copiesOn, keepText } from './copies';
 
 const KEEPS_ONE = Platform.OS !== 'web';
 
@@ -21,7 +22,8 @@ async function refresh(records: Records, when: 'daily' | 'now') {
   if (!KEEPS_ONE || !records.settings || records === copied) return;
   const copy = await findSafetyCopy();
   if (when === 'daily' && copy && Math.abs(Date.now() - copy.madeAt) < DAY_MS) return;
-  await keepBackup('safety-copy', records);
+  // Each record was checked on entering the store, so a copy that reads back the same is sound.
+  await keepText('safety-copy', backupText(records, new Date()));
   copied = records;
 }
 
