@@ -5,8 +5,13 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// These loop over every game, or every byte of a file.
-const loopingFiles = ['src/domain', 'src/features/import/readers', 'node_modules/@exodus/bytes']
+// These loop over every game, or every row or byte of a file.
+const loopingFiles = [
+  'src/domain',
+  'src/features/import/readers',
+  'src/features/import/utils',
+  'node_modules/@exodus/bytes',
+]
   .map((folder) => join(__dirname, folder))
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => [join(folder, name), true]));
 

@@ -82,6 +82,27 @@ test('a game listed twice is ticked once, and a doubleheader twice', () => {
   ]);
 });
 
+test('a league’s schedule in no order is listed by start, with only true repeats marked', () => {
+  const lines = ['7,Voles', '6,Otters', '7,Wrens', '6,Voles', '7,Wrens', '7,Voles'].map((line) => {
+    const [day, home] = line.split(',');
+    return `2028-05-0${day},3:00 PM,${home},Kestrels`;
+  });
+  const preview = previewOf(['Date,Time,Home,Away', ...lines].join('\r\n'), recordsWith());
+  expect(preview.map(({ row, standing }) => `${row.key} ${standing}`)).toEqual([
+    '2 new',
+    '4 new',
+    '1 new',
+    '3 new',
+    '5 questioned',
+    '6 questioned',
+  ]);
+});
+
+test.each([' Mill Pond', 'Mill  Pond', 'Mill\u00a0Pond', 'Mill Pond ', '"Mill\nPond"'])(
+  'the spacing of %j is evened',
+  (home) => expect(table('Date,Home', `2028-05-06,${home}`).rows[0].homeTeam).toBe('Mill Pond'),
+);
+
 test.each([
   ['"(GMT-08:00) Pacific Time (US & Canada)"', '17'],
   ['Mountain Standard Time', '16'],

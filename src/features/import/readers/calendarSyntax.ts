@@ -96,8 +96,11 @@ export function readStamp(text = ''): { wall: number; hasTime: boolean; utc: boo
   return dayExists ? { wall, hasTime: found[4] !== undefined, utc: found[7] !== undefined } : undefined;
 }
 
-/** Writers that fold by bytes can split a character, which must be whole before it is decoded. */
+const OPENING_BYTES = 1024;
+
+/** Writers that fold a calendar by bytes can split a character, which must be whole before it is decoded. */
 export function withCharactersRejoined(bytes: Uint8Array): Uint8Array {
+  if (!/BEGIN:VCALENDAR/i.test(String.fromCharCode(...bytes.subarray(0, OPENING_BYTES)))) return bytes;
   const [LF, CR, SPACE, TAB] = [10, 13, 32, 9];
   let joined: Uint8Array | undefined;
   let kept = 0;

@@ -39,7 +39,13 @@ const NO_TIME = readTimeCell('');
 // Spreadsheets write a date alone with a time of midnight.
 const MIDNIGHT = /^(T?0?0:00(:00(\.0+)?)?|12:00(:00)? ?am)$/i;
 
-export function readDateCell(cell: string): { text: string; dates: DateReadings; time: TimeCell } {
+export interface DateCell {
+  text: string;
+  dates: DateReadings;
+  time: TimeCell;
+}
+
+export function readDateCell(cell: string): DateCell {
   const dates = readDate(cell);
   if (!dates.yearless && isSomeDate(dates)) return { text: cell, dates, time: NO_TIME };
   const { date, time } = splitDateAndTime(cell);

@@ -20,9 +20,13 @@ function hasTooManyLines(text: string): boolean {
   return false;
 }
 
+// On Hermes replaceAll takes twice as long, and copies a text in which it finds nothing.
+const withLineFeedsFor = (ending: string, text: string) =>
+  text.includes(ending) ? text.split(ending).join('\n') : text;
+
 /** The text of a table, with plain line ends, unless it is past a limit. */
 export function withinLimits(fileText: string): string {
-  const text = fileText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  const text = withLineFeedsFor('\r', withLineFeedsFor('\r\n', fileText));
   if (!hasTooManyLines(text)) return text;
   // Spreadsheets can save a whole sheet of empty rows.
   const filled = text.replace(/\n[\n,;\t| ]*\n/g, '\n');

@@ -7,8 +7,11 @@ export interface Title extends GameTexts {
   notAGame?: NotAGame;
 }
 
+// Most text is one line already, which is four times quicker to tell than to bring about.
+const EVENLY_SPACED = /^[^\s\0]*(?: [^\s\0]+){0,20}$/;
 const UNEVEN_SPACE = /[\s\0]{2,}|[^\S ]|\0/g;
-export const oneLine = (text: string) => text.replace(UNEVEN_SPACE, ' ').trim();
+export const oneLine = (text: string) =>
+  (EVENLY_SPACED.test(text) ? text : text.replace(UNEVEN_SPACE, ' ')).trim();
 
 const AT = / at | @ ?/i;
 const VERSUS = / (?:vs\.?|versus) /i;

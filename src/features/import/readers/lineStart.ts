@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/domain/calendar';
 import { remembered } from '@/domain/remembered';
 import type { DateOrder, Mapping, TableLine } from '../types';
-import type { TimeCell } from './cellText';
+import type { DateCell, TimeCell } from './cellText';
 import type { CellReaders } from './lineCells';
 import { quoted, startAtNoon, startIn, startOnDevice, unreadable, type Start } from './start';
 import { zoneNamed } from './zones';
@@ -35,9 +35,9 @@ export function startReader(cell: CellReaders, headers: string[], mapping: Mappi
     return zoneName ? startIn(zoneOf(zoneName), zoneName, wall) : startOnDevice(wall);
   }
 
-  function startOf({ cells, brokenQuotes }: TableLine, remarks: string[]): Start {
+  function startOf({ cells, brokenQuotes }: TableLine, date: DateCell, remarks: string[]): Start {
     if (brokenQuotes) return unreadable('a quotation mark is out of place');
-    const { text, dates, time: ownTime } = cell.date(cells);
+    const { text, dates, time: ownTime } = date;
     const midnight = dates[order];
     if (midnight === undefined)
       return unreadable(text ? `${quoted(text)} is not a date` : 'no date is given');

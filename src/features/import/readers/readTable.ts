@@ -76,7 +76,8 @@ function likeliestLayout(text: string, declared: string | undefined) {
 
 function linesOf(fileText: string): TableLine[] {
   const declared = DECLARED_DELIMITER.exec(fileText.slice(0, 200));
-  const body = fileText.slice(declared?.[0].length).replace(/^\n+/, '');
+  const undeclared = declared ? fileText.slice(declared[0].length) : fileText;
+  const body = undeclared.startsWith('\n') ? undeclared.replace(/^\n+/, '') : undeclared;
   // papaparse takes a quote for plain text when a space comes before it.
   const text = body.includes(' "') ? body.replace(/([,;\t|]) +"(?!")/g, '$1"') : body;
   const { delimiter, strayQuotes, score } = likeliestLayout(text, declared?.[1]);

@@ -1,6 +1,5 @@
 import type { Columns, ImportRow, Mapping, Table, TableLine, TableReading } from '../types';
 import { orderOf } from './dateOrder';
-import type { DateReadings } from './dateText';
 import { joinedPlace } from './gameText';
 import { filledCount, trimmedCells } from './guessColumns';
 import { importRow } from './importRow';
@@ -67,25 +66,23 @@ function rowOf(key: number, start: Start, cells: string[], cell: CellReaders, wi
 export function readTableRows({ headers, headerAt, lines }: Table, mapping: Mapping): TableReading {
   const { columns, withMoney } = mapping;
   const cell = cellReaders(headers, mapping);
-  const body = lines.slice(headerAt + 1);
+  const body = lines.slice(headerAt + 1).map((line) => ({ line, date: cell.date(line.cells) }));
 
-  const dates = new Set<DateReadings>();
-  for (const { cells } of body) dates.add(cell.date(cells).dates);
-  if (columns.paidOn !== undefined) for (const { cells } of body) dates.add(cell.paidOn(cells).dates);
+  const dates = new Set(body.map(({ date }) => date.dates));
+  if (columns.paidOn !== undefined) for (const { line } of body) dates.add(cell.paidOn(line.cells).dates);
   const { order, dateOrder, warning } = orderOf([...dates], mapping);
   const starts = startReader(cell, headers, mapping, order);
   const addMoney = moneyReader(cell, columns, order);
 
   const rows: ImportRow[] = [];
   const skipped = lines.slice(0, Math.max(0, headerAt)).map(firstWords);
-  body.forEach((line, index) => {
+  body.forEach(({ line, date }, index) => {
     const { cells } = line;
     const remarks: string[] = [];
-    const row = rowOf(headerAt + 1 + index, starts.startOf(line, remarks), cells, cell, withMoney);
+    const row = rowOf(headerAt + 1 + index, starts.startOf(line, date, remarks), cells, cell, withMoney);
     const plainlyAGame = row.timeGiven || (row.startAt && row.homeTeam);
     if (!plainlyAGame && headerAt >= 0 && repeatsHeader(line, headers)) return;
-    if (!plainlyAGame && isDecoration(line, row, cell.date(cells).text))
-      return skipped.push(firstWords(line));
+    if (!plainlyAGame && isDecoration(line, row, date.text)) return skipped.push(firstWords(line));
 
     if (remarks.length > 0) row.remarks.push(...remarks);
     if (

@@ -1,6 +1,8 @@
 import type { ImportPlan, Update } from '@/domain/changes/imports';
+import { groupsOf } from '@/domain/groups';
 import type { Game } from '@/domain/records';
 import { wasPlayed } from '@/domain/status';
+import { sumOf } from '@/domain/sums';
 import { joinWithDots, pluralize, STATUS_NAMES } from '@/domain/wording';
 import { formatTime, formatWeekdayAndDay } from '@/shared/utils/formatDate';
 import type { MoneyFormat } from '@/shared/utils/moneyFormat';
@@ -67,8 +69,9 @@ export function intentOf(plan: ImportPlan): string {
 }
 
 export function previewSummary(plan: ImportPlan, unticked: PreviewLine[]): string {
+  const byStanding = groupsOf(unticked, ({ standing }) => standing);
   function tally(standings: PreviewLine['standing'][], one: string, many = one) {
-    const count = unticked.filter(({ standing }) => standings.includes(standing)).length;
+    const count = sumOf(standings, (standing) => byStanding.get(standing)?.length ?? 0);
     return count > 0 && pluralize(count, one, many);
   }
   return joinWithDots(

@@ -68,7 +68,10 @@ function nearAnyOf(items: Placed[]) {
 export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet<string>, now: number) {
   const matches = new Map<ImportRow, Match>();
   if (games.length === 0) return matches;
-  const nearRows = nearAnyOf(rows);
+  // Each side is narrowed by the other, the longer one first.
+  const narrowed = (all: DatedRow[], by: Game[]) => (ownUids.size > 0 ? all : all.filter(nearAnyOf(by)));
+  const rowsFirst = rows.length > games.length ? narrowed(rows, games) : undefined;
+  const nearRows = nearAnyOf(rowsFirst ?? rows);
   const nearby = games.filter((game) => ownUids.has(game.externalUid ?? '') || nearRows(game));
   const indexes = indexesOf(nearby);
   const taken = new Set<Game>();
@@ -88,7 +91,7 @@ export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet
       group,
     );
 
-  const worthALook = ownUids.size > 0 ? rows : rows.filter(nearAnyOf(nearby));
+  const worthALook = rowsFirst ?? narrowed(rows, nearby);
   const all = worthALook.map((row) => Object.assign(traitsOf(row), { row }));
   const isLive = ({ row }: RowTraits) => !row.objection && !row.calledOff;
   // A canceled event must not take the game from the live one that replaced it, which would then look new.

@@ -1,5 +1,5 @@
-import { compareDates } from '@/domain/calendar';
 import type { Update } from '@/domain/changes/imports';
+import { groupsOf } from '@/domain/groups';
 import { MAX_IMPORT_ROWS } from '@/domain/limits';
 import type { Feed, Game, Records } from '@/domain/records';
 import { isAhead, wasPlayed } from '@/domain/status';
@@ -84,10 +84,12 @@ function lineMaker(games: Game[], { feed, feeds = [], payments = [], adjustments
 
 export const startsTicked = ({ standing }: PreviewLine) => standing === 'new' || standing === 'changed';
 
-/** Most files are in order already, and sorting is slow on a phone. */
+/** Most files are in order already, and sorting by a function is slow on a phone. */
 function earliestFirst(rows: ImportRow[]): ImportRow[] {
   const inOrder = rows.every((row, index) => (rows[index - 1]?.startAt ?? '') <= (row.startAt ?? ''));
-  return inOrder ? rows : [...rows].sort((a, b) => compareDates(a.startAt ?? '', b.startAt ?? ''));
+  if (inOrder) return rows;
+  const byStart = groupsOf(rows, ({ startAt }) => startAt ?? '');
+  return [...byStart.keys()].sort().flatMap((startAt) => byStart.get(startAt) ?? []);
 }
 
 /** Changes first, then the rows that cannot be read, then the rest; each earliest first. */
