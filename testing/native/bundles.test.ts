@@ -6,7 +6,15 @@ import { THREE_GAMES } from '../feedServer';
 import { aGame, aPayment, daysFromNow, recordsWith } from '../records';
 import { format1Entries, recordsIn, storedEntries } from '../storedFormat';
 import { TOUR, tourRecords } from '../tour';
-import { ANDROID_BUDGET_MB, bundleOf, compile, HERMES_PATH, runApp, TIME_ZONE } from './engines';
+import {
+  ANDROID_BUDGET_MB,
+  bundleOf,
+  compile,
+  HERMES_PATH,
+  hermesHasIntl,
+  runApp,
+  TIME_ZONE,
+} from './engines';
 import { see, tap, taps } from './script';
 
 process.env.TZ = TIME_ZONE;
@@ -22,8 +30,9 @@ function flows(platform, engine) {
   const onAndroid = platform === 'android';
   const onIos = (...steps) => (onAndroid ? [] : steps);
 
-  async function launch(device, steps) {
-    const outcome = await runApp(engine, { platform, device, steps, feeds: { [FEED_URL]: THREE_GAMES } });
+  async function launch(device, steps, timeZone = TIME_ZONE) {
+    const feeds = { [FEED_URL]: THREE_GAMES };
+    const outcome = await runApp(engine, { platform, device, timeZone, steps, feeds });
     if (outcome.errors.length > 0) assert.fail(outcome.errors.join('\n\n'));
     return { ...outcome, records: recordsIn(outcome.device.storage) };
   }
@@ -52,18 +61,28 @@ function flows(platform, engine) {
     );
   });
 
+  const addGameAtSeven = (...date) => [
+    ...taps('Add game', /^Date: /),
+    ['pickDate', ...date],
+    ...onIos(tap('Done')),
+    tap(/^Time: /),
+    ['pickTime', 19, 0],
+    ...onIos(tap('Done')),
+    see('7:00 PM'),
+    tap('Save'),
+    see(/7:00 PM/),
+  ];
+
   test('the date and time pickers store what was picked', async () => {
-    const { records } = await launch(deviceWith(recordsWith()), [
-      ...taps('Add game', /^Date: /),
-      ['pickDate', 2025, 7, 4],
-      ...onIos(tap('Done')),
-      tap(/^Time: /),
-      ['pickTime', 19, 0],
-      ...onIos(tap('Done')),
-      see('7:00 PM'),
-      tap('Save'),
-    ]);
+    const { records } = await launch(deviceWith(recordsWith()), addGameAtSeven(2025, 7, 4));
     assert.equal(records.games[0].startAt, '2025-07-05T00:00:00.000Z');
+  });
+
+  test('a game from before its zone changed standard time keeps its hour', async (context) => {
+    if (engine === 'Hermes' && !(await hermesHasIntl())) return context.skip('This Hermes has no Intl');
+    // Almaty went from UTC+6 to UTC+5 in 2024.
+    const { records } = await launch(deviceWith(recordsWith()), addGameAtSeven(2023, 7, 4), 'Asia/Almaty');
+    assert.equal(records.games[0].startAt, '2023-07-04T13:00:00.000Z');
   });
 
   test('a $500 check for nine $60 games leaves $40', async () => {

@@ -3,7 +3,7 @@
 import { pass, realNow } from './standIns/eventLoop';
 import { expo } from './standIns/expo';
 import { fabric, mountedViews } from './standIns/fabric';
-import { plainIntl } from './standIns/intl';
+import { completedIntl } from './standIns/intl';
 import { turboModules } from './standIns/turboModules';
 import { job, outcome, reportError } from './standIns/world';
 import { perform } from './steps';
@@ -26,7 +26,7 @@ Object.assign(globalThis, {
   nativeModuleProxy: turboModules,
   nativeLoggingHook: (message: string, level: number) => level >= WARNING_LEVEL && reportError(message),
   expo,
-  Intl: globalThis.Intl ?? plainIntl,
+  Intl: completedIntl(globalThis.Intl),
 });
 
 // Node ends the process on an unhandled rejection by itself.

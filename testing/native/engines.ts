@@ -37,8 +37,8 @@ function scratchFile(text: string) {
   return path;
 }
 
-async function output(command: string, ...options: string[]) {
-  const env = { ...process.env, TZ: TIME_ZONE };
+async function output(command: string, options: string[], timeZone = TIME_ZONE) {
+  const env = { ...process.env, TZ: timeZone };
   return (await promisify(execFile)(command, options, { env, maxBuffer: Infinity })).stdout;
 }
 
@@ -66,16 +66,19 @@ export const drivenApp = (job: Job) =>
 /** Compiles as a release build does, and gives the path of the bytecode. */
 export async function compile(script: string) {
   const source = scratchFile(script);
-  await output(COMPILER, '-O', '-emit-binary', ...HERMES_SYNTAX, '-out', `${source}.hbc`, source);
+  await output(COMPILER, ['-O', '-emit-binary', ...HERMES_SYNTAX, '-out', `${source}.hbc`, source]);
   return `${source}.hbc`;
 }
 
-export const runOnHermes = async (...options: string[]): Promise<Outcome> =>
-  JSON.parse(await output(HERMES_PATH ?? 'hermes', '-Xmicrotask-queue', ...options));
+export const runOnHermes = async (options: string[], timeZone?: string): Promise<Outcome> =>
+  JSON.parse(await output(HERMES_PATH ?? 'hermes', ['-Xmicrotask-queue', ...options], timeZone));
+
+export const hermesHasIntl = async () =>
+  (await output(HERMES_PATH ?? 'hermes', ['-w', scratchFile('print(typeof Intl)')])).trim() === 'object';
 
 /** One run of the app, from launch to the last step. */
 export async function runApp(engine: Engine, job: Job): Promise<Outcome> {
   const source = scratchFile(drivenApp(job));
-  if (engine === 'Hermes') return runOnHermes('-lazy', ...HERMES_SYNTAX, source);
-  return JSON.parse(await output(process.execPath, '-e', IN_NODE_VM, source));
+  if (engine === 'Hermes') return runOnHermes(['-lazy', ...HERMES_SYNTAX, source], job.timeZone);
+  return JSON.parse(await output(process.execPath, ['-e', IN_NODE_VM, source], job.timeZone));
 }

@@ -13,6 +13,7 @@ export interface Device {
 export interface Job {
   platform: Platform;
   device: Device;
+  timeZone?: string;
   /** What each address answers. Any other is unreachable. */
   feeds: Record<string, string>;
   steps: Step[];

@@ -26,6 +26,13 @@ function wheel() {
   };
 }
 
+/** A phone's picker knows the zone's history, as Intl does and Hermes's Date does not. */
+function minuteOfDay(moment: number) {
+  const clock = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: 'numeric', hour12: false });
+  const [hour = NaN, minute = NaN] = clock.format(moment).split(':').map(Number);
+  return (hour % 24) * 60 + minute;
+}
+
 /** Each finds what it acts on, and returns the act itself, so that a timing leaves the search out. */
 const ACTS = {
   tap(target: Target) {
@@ -36,6 +43,10 @@ const ACTS = {
       emit(view, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
     };
   },
+  focus(label: Target) {
+    const view = find(label, isInput);
+    return () => emit(view, 'topFocus');
+  },
   type(label: Target, text: string) {
     const view = find(label, isInput);
     return () => emit(view, 'topChange', { text, eventCount: ++edits });
@@ -43,7 +54,7 @@ const ACTS = {
   /** Sets the open time picker, which keeps the day that it was given. */
   pickTime(hour: number, minute: number) {
     const { shown, pick } = onAndroid ? opened('moment') : wheel();
-    return () => pick(new Date(shown).setHours(hour, minute));
+    return () => pick(shown + (hour * 60 + minute - minuteOfDay(shown)) * 60_000);
   },
   pickDate(year: number, month: number, day: number) {
     const { shown, pick } = onAndroid ? opened('moment') : wheel();

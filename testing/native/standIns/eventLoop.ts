@@ -43,7 +43,10 @@ export async function pass(ms: number, done = () => false) {
     await new Promise((resume) => hostTask(resume));
     if (done()) return;
     let next;
-    for (const entry of waiting) if (!next || entry[1].at < next[1].at) next = entry;
+    for (const entry of waiting) {
+      if (!next || entry[1].at < next[1].at) next = entry;
+      if (next[1].at <= elapsed) break;
+    }
     if (!next || next[1].at > end) break;
     cancel(next[0]);
     elapsed = next[1].at;

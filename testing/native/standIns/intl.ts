@@ -1,5 +1,5 @@
-// For a Hermes built without Intl, which on a phone is native code. It knows US English, dollars, UTC and
-// the device's own zone.
+// For what a desktop Hermes lacks of Intl, which on a phone is native code. It knows US English, dollars, UTC
+// and the device's own zone.
 
 const MONTHS = 'January February March April May June July August September October November December';
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday';
@@ -48,4 +48,8 @@ function NumberFormat(_locale: string, options: Intl.NumberFormatOptions = {}) {
   };
 }
 
-export const plainIntl = { DateTimeFormat, NumberFormat };
+/** Built with Intl on Linux, Hermes formats dates, but its NumberFormat is a stub. */
+export function completedIntl(own: typeof Intl | undefined) {
+  if (!own) return { DateTimeFormat, NumberFormat };
+  return new own.NumberFormat('en-US').format(1) === '1' ? own : Object.assign(own, { NumberFormat });
+}
