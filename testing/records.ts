@@ -17,7 +17,9 @@ import {
 import { sportOf } from '@/domain/sports';
 
 let lastId = 0;
-const nextId = (kind: string) => `${kind}-${++lastId}`;
+// As long as the app's own ids, which are a good part of what is stored.
+const UUID_LENGTH = 36;
+const nextId = (kind: string) => `${kind}-${++lastId}`.padEnd(UUID_LENGTH, '_');
 const today = () => calendarDateOf(new Date());
 
 export const daysFromNow = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString();

@@ -82,8 +82,9 @@ export function tourRecords(gameCount: number, seed?: number): Records {
   });
   const next = aGame({ ...long, startAt: dawn, fee: 4_876_543, crewIds: [partner.id] });
   const paid = [1, 2].map(() => aGame({ ...long, startAt: dawn, status: 'completed', fee: 1_234_567 }));
+  const crewIds = base.crew.slice(0, 1).map(({ id }) => id);
   const owing = Array.from({ length: 49 }, (_, week) =>
-    aGame({ payer, status: 'completed', startAt: daysFromNow(-7 - 8 * week) }),
+    aGame({ payer, crewIds, status: 'completed', startAt: daysFromNow(-7 - 8 * week) }),
   );
   const looseEnds = [2, 3, 4, 5].map((days) => aGame({ startAt: daysFromNow(-days) }));
   const check = {
