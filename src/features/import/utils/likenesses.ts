@@ -14,11 +14,13 @@ export interface GameTraits extends Traits {
   game: Game;
 }
 
+export const SHARINGS = ['uid', 'minute', 'teams'] as const;
+
 export interface Likeness {
   /** By UID, by start and teams, or only a likely move. */
   by: 'uid' | 'start' | 'guess';
   /** What the two share before `fits` is asked. */
-  sharing: 'uid' | 'minute' | 'teams';
+  sharing: (typeof SHARINGS)[number];
   fits: (row: RowTraits, game: GameTraits) => boolean;
 }
 

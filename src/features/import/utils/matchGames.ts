@@ -7,6 +7,7 @@ import {
   firmLikenesses,
   reissued,
   SAME_DAY,
+  SHARINGS,
   type GameTraits,
   type Likeness,
   type RowTraits,
@@ -92,7 +93,9 @@ export function matchGames(rows: DatedRow[], games: Game[], ownUids: ReadonlySet
     );
 
   const worthALook = rowsFirst ?? narrowed(rows, nearby);
-  const all = worthALook.map((row) => Object.assign(traitsOf(row), { row }));
+  const all = worthALook
+    .map((row) => Object.assign(traitsOf(row), { row }))
+    .filter((traits) => SHARINGS.some((sharing) => indexes[sharing].has(keyOf(traits, sharing))));
   const isLive = ({ row }: RowTraits) => !row.objection && !row.calledOff;
   // A canceled event must not take the game from the live one that replaced it, which would then look new.
   const left = [all.filter(isLive), all.filter((traits) => !isLive(traits))].flatMap((group) =>
